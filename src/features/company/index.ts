@@ -1,0 +1,2 @@
+export * from './domain/branding';
+export * from './domain/letterhead';

@@ -1,0 +1,2 @@
+export * from './domain/quote';
+export * from './domain/totals';
