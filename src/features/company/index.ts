@@ -1,2 +1,3 @@
 export * from './domain/branding';
 export * from './domain/letterhead';
+export * from './domain/brandColor';
