@@ -60,8 +60,12 @@ function sameMeaning(word: string): string[] {
   return SAME_MEANING.find(group => group.includes(word)) ?? [word];
 }
 
+/** A small number is usually a count or a size, as in "6 cans". */
 function isFiller(word: string): boolean {
-  return FILLER_WORDS.some(filler => (word.length > 3 ? filler.startsWith(word) : filler === word));
+  return (
+    /^\d\d?$/.test(word) ||
+    FILLER_WORDS.some(filler => (word.length > 3 ? filler.startsWith(word) : filler === word))
+  );
 }
 
 function entryOf(feature: CatalogFeature, id: number): Entry {
@@ -101,11 +105,11 @@ function scoreHits(hits: SearchResult[], word: string, accepts: (term: string) =
   return scores;
 }
 
-function findWord(index: MiniSearch<Entry>, word: string): Scores {
+function findWord(index: MiniSearch<Entry>, word: string, prefix = true): Scores {
   const fields = Object.keys(FIELDS).filter(
     field => word.length >= SHORTEST_LOOSE_WORD || !field.startsWith('paired'),
   );
-  const hits = [...index.search(word, { prefix: true, fields }), ...index.search(word)];
+  const hits = [...index.search(word, { prefix, fields }), ...index.search(word)];
   return scoreHits(hits, word, () => true);
 }
 
@@ -126,8 +130,9 @@ function findMistyped(index: MiniSearch<Entry>, word: string): Scores {
 
 /** Every word but filler must be found, alone or run together with a neighbour ("down light"). */
 function scoreWords(index: MiniSearch<Entry>, words: string[]): Scores {
-  const alone = words.map(word => {
-    const found = findWord(index, word);
+  const alone = words.map((word, at) => {
+    // A letter or two is the start of a word only while it is still being typed.
+    const found = findWord(index, word, word.length > 2 || at === words.length - 1);
     return found.size > 0 || isFiller(word) ? found : findMistyped(index, word);
   });
   const paired = pairsOf(words).map(pair => findWord(index, pair));
@@ -152,6 +157,7 @@ function rank(entries: Entry[], scores: Scores, text: string, roomType?: RoomTyp
   const unspaced = wordsOf(text).join('');
   const isWholeText = (words: string[]): boolean => unspaced !== '' && words.join('') === unspaced;
   const leastCommonFirst = roomType ? [...COMMON_FEATURE_IDS[roomType]].reverse() : [];
+  // The first merit in which two features differ decides between them.
   const meritsOf = ({ id, feature, foldedNames, names, synonyms }: Entry): number[] => [
     Number(foldedNames.includes(folded)),
     Number(names.some(isWholeText)),
@@ -160,6 +166,7 @@ function rank(entries: Entry[], scores: Scores, text: string, roomType?: RoomTyp
     Number(roomType !== undefined && feature.roomTypes.includes(roomType)),
     leastCommonFirst.indexOf(feature.id),
     Number(foldedNames[0].startsWith(folded)),
+    -names[0].length,
     -id,
   ];
   return entries

@@ -9,7 +9,7 @@ export const LOW_VOLTAGE: FeatureRow[] = [
   ['smoke-co-detector', 'Smoke and CO detector', 170_00, 'each',
     'Hardwired combination alarm, interconnected',
     [...LIVING_AREAS, 'Basement', 'Hallway', 'Laundry', PANEL],
-    'combo, carbon monoxide, CO alarm, hardwired'],
+    'combo, carbon monoxide, CO alarm, CO2, hardwired'],
   ['heat-detector', 'Heat detector', 150_00, 'each',
     'Hardwired and tied in to the smoke alarms', ['Kitchen', 'Garage', 'Laundry'],
     'heat alarm'],

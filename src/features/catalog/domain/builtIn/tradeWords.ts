@@ -10,7 +10,7 @@ export const SAME_MEANING: string[][] = [
   ['exterior', 'outdoor', 'outside'],
   ['detector', 'alarm'],
   ['replace', 'replacement', 'swap', 'change'],
-  ['new', 'add'],
+  ['new', 'add', 'install'],
   ['move', 'relocate'],
 ];
 
@@ -21,5 +21,5 @@ export const FILLER_WORDS: string[] = [
   'new', 'add', 'install', 'installation', 'replace', 'replacement', 'swap', 'change', 'hang',
   'mount', 'run', 'wire', 'wiring', 'hook', 'hookup', 'connect', 'electric', 'electrical',
   'dedicated', 'kitchen', 'bathroom', 'bedroom', 'living', 'dining', 'room', 'garage', 'basement',
-  'laundry', 'hallway', 'office',
+  'laundry', 'hallway', 'office', 'inch', 'ft', 'foot', 'feet',
 ];
