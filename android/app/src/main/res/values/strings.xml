@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">RoomQuote</string>
+    <string name="app_name">Room Quote</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <bool name="is_page_light">false</bool>
+</resources>
