@@ -1,16 +1,20 @@
-import { chromium } from 'playwright-core';
+import { chromium, type Browser } from 'playwright-core';
 import { findChromium } from '../findChromium.mjs';
 import type { EngineSession } from './engine';
 
 const POINTS_PER_INCH = 72;
 
-export async function startChromium(): Promise<EngineSession> {
+export async function launchChromium(): Promise<Browser> {
   const executablePath = findChromium();
   if (!executablePath) {
     throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
   }
   // Hinting rounds glyph widths to whole pixels, which a phone does not do.
-  const browser = await chromium.launch({ executablePath, args: ['--font-render-hinting=none'] });
+  return chromium.launch({ executablePath, args: ['--font-render-hinting=none'] });
+}
+
+export async function startChromium(): Promise<EngineSession> {
+  const browser = await launchChromium();
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
   return {
     async print(html, { width, height }) {

@@ -52,3 +52,7 @@ export function tintOf(hex: string, strength: number): string {
   const thin = (channel: number): number => 255 - (255 - channel) * strength;
   return colord({ r: thin(r), g: thin(g), b: thin(b) }).toHex();
 }
+
+export function isPale(hex: string): boolean {
+  return colord(hex).contrast(WHITE) < 2;
+}

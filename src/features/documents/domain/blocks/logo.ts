@@ -1,0 +1,35 @@
+import { EMPTY, framed, type Box } from '../boxes';
+import type { Setting } from '../setting';
+import { escapeHtml } from '../type/userText';
+
+const MAX_WIDTH = 280;
+const MIN_SIDE = 52;
+const BACKING_PADDING = 10;
+
+/**
+ * The logo within bounds, never at a set shape: a rotation tag may swap the stored width and
+ * height. `width` is the most that it can take.
+ */
+export function logoBlock(setting: Setting, usualHeight: number): Box & { width: number } {
+  const { logoDataUri, letterhead } = setting;
+  if (!logoDataUri) {
+    return { ...EMPTY, width: 0 };
+  }
+  const { width = MAX_WIDTH, height = MAX_WIDTH } = letterhead.logo ?? {};
+  const elongation = Math.max(width / height, height / width) || 1;
+  const padding = letterhead.hasLogoBacking ? BACKING_PADDING : 0;
+  // A wordmark at full height would outweigh the page, and a tall mark would be a sliver.
+  const heightFactor = elongation < 2 ? 1 : width > height ? 0.8 : 1.3;
+  const maxHeight = Math.round(usualHeight * heightFactor) - padding;
+  const maxWidth = Math.min(MAX_WIDTH, Math.ceil(maxHeight * elongation));
+  const isTiny = Math.max(width, height) < MIN_SIDE;
+  const bounds =
+    (isTiny ? `width:${MIN_SIDE}px;height:${MIN_SIDE}px;` : '') +
+    `max-width:${maxWidth}px;max-height:${maxHeight}px`;
+  const image = `<img alt="Logo" style="${bounds}" src="${escapeHtml(logoDataUri)}">`;
+  const logo = framed(
+    { html: image, height: maxHeight },
+    { className: padding ? 'logo backed' : 'logo', top: padding, sides: padding },
+  );
+  return { ...logo, width: maxWidth + 2 * padding };
+}
