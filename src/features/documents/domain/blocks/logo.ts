@@ -6,6 +6,11 @@ const MAX_WIDTH = 280;
 const MIN_SIDE = 52;
 const BACKING_PADDING = 10;
 
+/** Engines round both sides to whole pixels, which would squash a slim logo at most lengths. */
+function evenBound(length: number, elongation: number): number {
+  return Math.round(Math.floor(length / elongation + 1e-6) * elongation || length);
+}
+
 /**
  * The logo within bounds, never at a set shape: a rotation tag may swap the stored width and
  * height. `width` is the most that it can take.
@@ -19,9 +24,9 @@ export function logoBlock(setting: Setting, usualHeight: number): Box & { width:
   const elongation = Math.max(width / height, height / width) || 1;
   const padding = letterhead.hasLogoBacking ? BACKING_PADDING : 0;
   // A wordmark at full height would outweigh the page, and a tall mark would be a sliver.
-  const heightFactor = elongation < 2 ? 1 : width > height ? 0.8 : 1.3;
-  const maxHeight = Math.round(usualHeight * heightFactor) - padding;
-  const maxWidth = Math.min(MAX_WIDTH, Math.ceil(maxHeight * elongation));
+  const heightFactor = elongation < 2 ? 1 : width > height ? 0.8 : 1.45;
+  const maxHeight = evenBound(usualHeight * heightFactor - padding, elongation);
+  const maxWidth = evenBound(Math.min(MAX_WIDTH, maxHeight * elongation), elongation);
   const isTiny = Math.max(width, height) < MIN_SIDE;
   const bounds =
     (isTiny ? `width:${MIN_SIDE}px;height:${MIN_SIDE}px;` : '') +

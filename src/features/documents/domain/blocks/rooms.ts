@@ -1,4 +1,5 @@
-import { lineTitle, sumLines, type LineItem } from '../../../quotes';
+import { lineTitle } from '../../../../domain/item';
+import { sumLines, type LineItem } from '../../../quotes';
 import { EMPTY, framed, sideBySide, stacked, type Box, type Cell } from '../boxes';
 import type { Section } from '../paginate';
 import type { Setting } from '../setting';
