@@ -32,3 +32,8 @@ export function applyRate(amount: Cents, rate: Rate): Cents {
   const whole = BigInt(HUNDRED_PERCENT);
   return Number((BigInt(amount) * BigInt(rate) + whole / BigInt(2)) / whole);
 }
+
+/** What an optional rate's field starts with: nothing for 0. */
+export function rateFieldText(rate: Rate): string {
+  return rate === 0 ? '' : formatRate(rate);
+}

@@ -1,3 +1,14 @@
+export { COMPANY_SETTINGS, CompanySettings, requireProfile } from './application/CompanySettings';
+export { LOGOS, Logos } from './application/Logos';
+export { COMPANY } from './application/ports';
+export { LogoField } from './components/LogoField';
+export * from './domain/brandColor';
 export * from './domain/branding';
 export * from './domain/letterhead';
-export * from './domain/brandColor';
+export * from './domain/profile';
+export { useLogoImage } from './hooks/useLogoImage';
+export { profileData, useProfile } from './hooks/useProfile';
+export { devicePhotos } from './infrastructure/devicePhotos';
+export { sqliteCompany } from './infrastructure/sqliteCompany';
+export { companyTable } from './infrastructure/tables';
+export { CompanyScreen } from './screens/CompanyScreen';

@@ -1,2 +1,3 @@
 export * from './domain/quote';
 export * from './domain/totals';
+export { lineTitle } from '../../domain/item';

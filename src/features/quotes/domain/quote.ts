@@ -1,7 +1,8 @@
 import type { CalendarDay, Instant } from '../../../domain/calendarDay';
+import type { Item } from '../../../domain/item';
 import type { Cents } from '../../../domain/money';
-import type { Unit } from '../../../domain/quantity';
 import type { Rate } from '../../../domain/rate';
+import type { RoomType } from '../../catalog';
 import type { Letterhead, QuoteDefaults } from '../../company';
 
 export const STATUSES = ['Pending', 'Accepted', 'Declined'] as const;
@@ -10,20 +11,14 @@ export type Status = (typeof STATUSES)[number];
 export const DISCOUNT_TYPES = ['none', 'amount', 'percent'] as const;
 export type DiscountType = (typeof DISCOUNT_TYPES)[number];
 
-export interface LineItem {
-  featureId: string | null;
-  name: string;
-  /** Shown in brackets after the name: "existing box". */
-  qualifier: string;
-  note: string;
-  unit: Unit;
+export interface LineItem extends Item {
   quantity: number;
   unitPrice: Cents;
 }
 
 export interface QuoteRoom {
   name: string;
-  roomType: string;
+  roomType: RoomType;
   lines: LineItem[];
 }
 
@@ -69,6 +64,8 @@ export interface QuoteRecord {
   pdfUri: string | null;
   /** Names what the file at pdfUri was printed from. */
   pdfKey: string | null;
+  /** How loosely that file was laid out. */
+  pdfSlack: number;
 }
 
 export interface Quote extends QuoteRecord {
@@ -77,10 +74,6 @@ export interface Quote extends QuoteRecord {
 
 export function quoteNumber(sequence: number): string {
   return `Q-${String(sequence).padStart(4, '0')}`;
-}
-
-export function lineTitle({ name, qualifier }: Pick<LineItem, 'name' | 'qualifier'>): string {
-  return qualifier ? `${name} (${qualifier})` : name;
 }
 
 /** The rooms as a customer sees them: no zero-quantity lines and no empty rooms. */

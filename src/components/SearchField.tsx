@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Input } from './Input';
+
+interface Props {
+  label: string;
+  placeholder: string;
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, placeholder, text, onChange }: Props): ReactElement {
+  return (
+    <View className="shrink grow flex-row items-center rounded-xl border border-edge bg-card pl-3">
+      <Icon name="search" size={18} />
+      <Input
+        aria-label={label}
+        placeholder={placeholder}
+        value={text}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        className="w-24 grow rounded-xl px-2 py-0"
+      />
+      {text !== '' && <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { forgetLastTap, isSecondTap } from './doubleTap';
+
+export interface TouchProps extends Omit<PressableProps, 'onPress'> {
+  onPress: () => void;
+  /** Every tap counts, as on a stepper. Elsewhere a double tap acts once. */
+  repeats?: boolean;
+  /** For a choice that is on or off. */
+  isSelected?: boolean;
+}
+
+/** The base of everything that can be tapped: 44 dp or more, with feedback. */
+export function Touch({
+  onPress,
+  repeats,
+  isSelected,
+  className = '',
+  ...props
+}: TouchProps): ReactElement {
+  const press = (event?: GestureResponderEvent): void => {
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if (repeats) {
+      forgetLastTap();
+      onPress();
+    } else if (!isSecondTap(pageX, pageY, performance.now())) {
+      onPress();
+    }
+  };
+  return (
+    <Pressable
+      role="button"
+      accessibilityState={{ selected: isSelected }}
+      aria-pressed={isSelected}
+      className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
+      onPress={press}
+      {...props}
+    />
+  );
+}
