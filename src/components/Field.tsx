@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { View } from 'react-native';
 import type { Parser } from '../domain/parsed';
 import { AppText } from './AppText';
@@ -20,7 +25,13 @@ interface FieldProps extends InputProps {
   error?: string;
 }
 
-export function Field({ label, kind = 'sentence', hint, error, ...props }: FieldProps): ReactElement {
+export function Field({
+  label,
+  kind = 'sentence',
+  hint,
+  error,
+  ...props
+}: FieldProps): ReactElement {
   const isTall = 'multiline' in INPUT_KINDS[kind];
   const border = error ? 'border-danger' : 'border-edge';
   return (
@@ -51,12 +62,14 @@ interface FormFieldProps<Values extends FieldValues> extends FieldProps {
   name: FieldPathByValue<Values, string>;
   /** The parser that reads this field when the form is saved. */
   parse: Parser<unknown>;
+  onTyped?: (text: string) => void;
 }
 
 export function FormField<Values extends FieldValues>({
   control,
   name,
   parse,
+  onTyped,
   ...props
 }: FormFieldProps<Values>): ReactElement {
   const rules = { validate: (text: string) => parse(text).error ?? true };
@@ -67,7 +80,10 @@ export function FormField<Values extends FieldValues>({
     <Field
       ref={field.ref}
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={text => {
+        field.onChange(text);
+        onTyped?.(text);
+      }}
       onBlur={field.onBlur}
       error={liveError ?? (fieldState.error && parse(field.value).error)}
       {...props}

@@ -48,7 +48,13 @@ function Revealing({ className, scrollTo, children }: RevealingProps): ReactElem
 }
 
 /** `hugs` makes it as tall as its content allows, as in a sheet. */
-export function Scroller({ children, hugs }: { children: ReactNode; hugs?: boolean }): ReactElement {
+export function Scroller({
+  children,
+  hugs,
+}: {
+  children: ReactNode;
+  hugs?: boolean;
+}): ReactElement {
   const view = useRef<ScrollView>(null);
   return (
     <Revealing className={hugs ? 'shrink' : 'flex-1'} scrollTo={y => view.current?.scrollTo({ y })}>

@@ -2,12 +2,14 @@ import { QueryClient } from '@tanstack/react-query';
 
 /** Every cached read. A write names the keys that it outdates; a key covers the longer ones. */
 export const cacheKeys = {
+  launch: ['launch'],
   preferences: ['preferences'],
   profile: ['profile'],
   catalog: ['catalog'],
   presets: ['presets'],
   logo: (uri?: string) => ['logo', uri],
   quotes: ['quotes'],
+  quoteLists: ['quotes', 'list'],
   quoteList: (status: string | undefined, search: string) => ['quotes', 'list', status, search],
   quote: (id: string) => ['quotes', 'one', id],
   document: (id: string) => ['document', id],

@@ -49,6 +49,16 @@ for (const engine of ENGINES) {
         }
       });
 
+      test(`${layout} stretches no logo`, async ({ inspector, printerFor }) => {
+        for (const shape of LOGO_SHAPES) {
+          for (const hasLogoBacking of [false, true]) {
+            const source = await withDrawnLogo(plainQuote({}, { layout, hasLogoBacking }), shape);
+            const { faults } = await inspector.inspect(await printerFor(engine), source);
+            expect(faults, JSON.stringify({ shape, hasLogoBacking })).toEqual([]);
+          }
+        }
+      });
+
       test(`${layout} holds the longest text and figures`, async ({ inspector, printerFor }) => {
         const wide = 'W'.repeat(LIMITS.nameLength);
         const tall = 'a\n'.repeat(LIMITS.nameLength / 2).trim();

@@ -6,8 +6,12 @@ export { BLANK_FEATURE, readCustomFeature } from './domain/customFeature';
 export * from './domain/feature';
 export { coverageText, UNIT_LABELS } from './domain/featureRows';
 export { featuresById } from './domain/featuresById';
-export { createFeatureSearch } from './domain/featureSearch';
-export { featuresForRoom, ROOM_PRESETS, type StarterSet } from './domain/roomPresets';
+export {
+  featuresForRoom,
+  ROOM_PRESETS,
+  type FeatureGroup,
+  type StarterSet,
+} from './domain/roomPresets';
 export * from './domain/savedPreset';
 export { catalogData, presetData, useCatalog, useFeatureSearch } from './hooks/useCatalog';
 export { useCatalogWrite } from './hooks/useCatalogWrite';

@@ -1,3 +1,12 @@
+export { changeStatus } from './application/changeStatus';
+export * from './application/ports';
+export { requireQuote } from './application/requireQuote';
+export { duplicateQuote, saveQuote } from './application/saveQuote';
+export { QuoteView } from './components/QuoteView';
+export { StatusBadges } from './components/StatusBadges';
+export { TextSection } from './components/TextSection';
 export * from './domain/quote';
+export * from './domain/status';
 export * from './domain/totals';
+export { sqliteQuotes } from './infrastructure/sqliteQuotes';
 export { lineTitle } from '../../domain/item';

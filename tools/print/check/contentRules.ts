@@ -5,11 +5,14 @@ import { squeeze } from './readPdf';
 
 type Faults = Generator<string>;
 
-/** Poppler gives right-to-left text back in another order, so it is found by its ends alone. */
+/** Arabic reorders the digits and signs around it, so such text is found by its Latin ends. */
 function traces(text: string): string[] {
+  if (!/[\u0600-\u06ff]/.test(text)) {
+    return [squeeze(text)];
+  }
   const words = text.trim().split(/\s+/);
-  const parts = /[\u0600-\u06ff]/.test(text) ? [words[0], words[words.length - 1]] : [text];
-  return parts.filter(part => !/[\u0600-\u06ff]/.test(part)).map(squeeze);
+  const ends = [words[0], words[words.length - 1]];
+  return ends.filter(word => /^([a-z]\w*|\(continued\))$/i.test(word)).map(squeeze);
 }
 
 function* roomFaults(pages: string[], room: QuoteRoom): Faults {
@@ -70,8 +73,9 @@ function* textFaults(text: string, { content, letterhead }: DocumentSource): Fau
   const longTexts = [content.scope, content.terms, letterhead.footerNote].filter(Boolean);
   const wanted = [
     ...[letterhead.name, letterhead.licenseNumber, content.customerName].flatMap(traces),
-    // A page break may fall between any two words, or inside a very long one.
-    ...longTexts.flatMap(long => long.split(/\s+/).filter(word => /^[ -~]{1,20}$/.test(word))),
+    // A page break may fall between any two words, or inside a very long one. Next to Arabic,
+    // punctuation changes sides.
+    ...longTexts.flatMap(long => long.split(/\s+/).filter(word => /^\w{1,20}$/.test(word))),
   ];
   const lost = wanted.find(part => !text.includes(squeeze(part)));
   if (lost) {

@@ -2,7 +2,7 @@ import type { SheetSize } from '../engine';
 import type { PrintedPage, Word } from './readPdf';
 
 // In points. Every layout keeps its text at least this far from the edges.
-const SIDE_MARGIN = 38;
+const SIDE_MARGIN = 36;
 const END_MARGIN = 20;
 const RUNNING_HEAD_DEPTH = 48;
 const FOOT_DEPTH = 56;

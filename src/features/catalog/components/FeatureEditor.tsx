@@ -26,7 +26,11 @@ export function FeatureEditor({ id, initial, onSaved }: Props): ReactElement {
     (catalog, form: FeatureForm) => catalog.saveCustom(readCustomFeature(id ?? newId(), form)),
     onSaved,
   );
-  const bind = (name: keyof typeof featureFields) => ({ control, name, parse: featureFields[name] });
+  const bind = (name: keyof typeof featureFields) => ({
+    control,
+    name,
+    parse: featureFields[name],
+  });
   const edit = { shouldDirty: true };
   return (
     <>

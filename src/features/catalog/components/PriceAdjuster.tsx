@@ -28,7 +28,11 @@ interface Props {
 export function PriceAdjuster({ symbol, onAdjusted }: Props): ReactElement {
   // The prices as the sheet found them, so that the preview holds still while they are written.
   const [catalog] = useState(useCatalog());
-  const [form, setForm] = useState<Adjustment>({ direction: 'Raise', percent: '', category: 'All' });
+  const [form, setForm] = useState<Adjustment>({
+    direction: 'Raise',
+    percent: '',
+    category: 'All',
+  });
   const changes = adjustPrices(catalog, form);
   useSheetGuard(form.percent !== '');
   const applying = useCatalogWrite(

@@ -8,7 +8,8 @@ import type { PriceChange } from '../domain/priceAdjustment';
 import { useCatalog, useFeatureSearch } from './useCatalog';
 import { useCatalogWrite } from './useCatalogWrite';
 
-type OpenSheet = { kind: 'add' } | { kind: 'adjust' } | { kind: 'options'; feature: CatalogFeature };
+type OpenSheet =
+  { kind: 'add' } | { kind: 'adjust' } | { kind: 'options'; feature: CatalogFeature };
 
 export function useCatalogEditor() {
   const catalog = useCatalog();

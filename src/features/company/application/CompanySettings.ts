@@ -4,11 +4,7 @@ import type { PreferenceStore } from '../../../infrastructure/preferences';
 import { serviceToken } from '../../../infrastructure/services';
 import { DEFAULT_BRANDING, readBranding, type BrandingForm } from '../domain/branding';
 import type { Letterhead, Logo } from '../domain/letterhead';
-import {
-  letterheadOf,
-  readCompany,
-  type CompanyForm,
-} from '../domain/profile';
+import { letterheadOf, readCompany, type CompanyForm } from '../domain/profile';
 import type { CompanyRepository } from './ports';
 
 export function requireProfile<Profile>(profile: Profile | null | undefined): Profile {

@@ -7,6 +7,9 @@ import type { Logo } from '../domain/letterhead';
 /** The logo as a data URI, once it has been read. */
 export function useLogoImage(logo: Logo | null): string | null {
   const logos = useService(LOGOS);
-  const query = useQuery({ queryKey: cacheKeys.logo(logo?.uri), queryFn: () => logos.dataUri(logo) });
+  const query = useQuery({
+    queryKey: cacheKeys.logo(logo?.uri),
+    queryFn: () => logos.dataUri(logo),
+  });
   return query.data ?? null;
 }

@@ -1,4 +1,5 @@
 import type { FileStore } from '../../../infrastructure/files/fileStore';
+import { serviceToken } from '../../../infrastructure/services';
 import type { Attachment } from './ports';
 
 const FOLDER = 'outbox';
@@ -18,3 +19,5 @@ export class Outbox {
     return this.files.remove(this.files.inCache(owner ? `${FOLDER}/${owner}` : FOLDER));
   }
 }
+
+export const OUTBOX = serviceToken<Outbox>('outbox');

@@ -5,8 +5,10 @@ import type { Customer, Quote, QuoteRecord, Status } from '../domain/quote';
 import type { StatusEvent } from '../domain/status';
 import type { Totals } from '../domain/totals';
 
-export interface QuoteSummary
-  extends Pick<QuoteRecord, 'id' | 'sequence' | 'date' | 'validUntil' | 'status'> {
+export interface QuoteSummary extends Pick<
+  QuoteRecord,
+  'id' | 'sequence' | 'date' | 'validUntil' | 'status'
+> {
   customerName: string;
   total: Cents;
   /** The symbol that the quote was sent with, while it keeps that look. */

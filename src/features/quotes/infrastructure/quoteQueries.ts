@@ -15,7 +15,9 @@ function matching(text: string): SQL | undefined {
   return or(
     fragment`instr(${quoteTable.searchName}, ${search.name}) > 0`,
     search.sequence === null ? undefined : eq(sequence, search.sequence),
-    search.numberStart ? fragment`instr(${quoteTable.number}, ${search.numberStart}) = 1` : undefined,
+    search.numberStart
+      ? fragment`instr(${quoteTable.number}, ${search.numberStart}) = 1`
+      : undefined,
   );
 }
 

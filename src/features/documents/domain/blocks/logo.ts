@@ -6,9 +6,13 @@ const MAX_WIDTH = 280;
 const MIN_SIDE = 52;
 const BACKING_PADDING = 10;
 
-/** Engines round both sides to whole pixels, which would squash a slim logo at most lengths. */
+/**
+ * A length for the long side at which the short side is an even number of pixels. Engines move
+ * each edge to a whole pixel, which would otherwise squash a slim logo, most of all a centered one.
+ */
 function evenBound(length: number, elongation: number): number {
-  return Math.round(Math.floor(length / elongation + 1e-6) * elongation || length);
+  const shortSide = 2 * Math.floor(length / elongation / 2 + 1e-6);
+  return Math.ceil(shortSide * elongation || length);
 }
 
 /**

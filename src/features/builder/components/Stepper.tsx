@@ -1,0 +1,56 @@
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { Input, INPUT_KINDS } from '../../../components/Input';
+
+const REPEAT_MS = 90;
+
+interface StepProps {
+  name: string;
+  direction: 1 | -1;
+  onStep: (direction: 1 | -1) => void;
+}
+
+const StepButton = memo(({ name, direction, onStep }: StepProps) => {
+  const repeating = useRef<ReturnType<typeof setInterval>>(undefined);
+  const stop = (): void => clearInterval(repeating.current);
+  useEffect(() => stop, []);
+  return (
+    <IconButton
+      repeats
+      icon={direction > 0 ? 'add' : 'subtract'}
+      label={`${direction > 0 ? 'Increase' : 'Decrease'} ${name}`}
+      color={direction > 0 ? 'on-primary' : 'ink'}
+      className={`rounded-xl ${direction > 0 ? 'bg-primary' : 'bg-fill'}`}
+      onPress={() => onStep(direction)}
+      onLongPress={() => {
+        onStep(direction);
+        repeating.current = setInterval(() => onStep(direction), REPEAT_MS);
+      }}
+      onPressOut={stop}
+    />
+  );
+});
+
+interface Props extends Omit<StepProps, 'direction'> {
+  text: string;
+  onType: (text: string) => void;
+}
+
+export function Stepper({ name, text, onStep, onType }: Props): ReactElement {
+  const width = { width: 58 * useWindowDimensions().fontScale };
+  return (
+    <View className="ml-auto flex-row">
+      <StepButton name={name} direction={-1} onStep={onStep} />
+      <Input
+        aria-label={`${name} quantity`}
+        className="rounded-xl p-0 text-center font-semibold"
+        style={width}
+        value={text}
+        onChangeText={onType}
+        {...INPUT_KINDS.number}
+      />
+      <StepButton name={name} direction={1} onStep={onStep} />
+    </View>
+  );
+}

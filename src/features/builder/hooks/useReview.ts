@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { messageFor, Refusal } from '../../../domain/Refusal';
+import { cacheKeys } from '../../../infrastructure/cache';
+import { useAction } from '../../../infrastructure/hooks/useAction';
+import { usePreferences } from '../../../infrastructure/hooks/usePreferences';
+import { useAppNavigation, useShowQuote } from '../../../infrastructure/routes';
+import { useService } from '../../../infrastructure/services';
+import { useProfile } from '../../company';
+import { useSending } from '../../documents';
+import { quoteNumber } from '../../quotes';
+import { DRAFTS } from '../application/OpenDrafts';
+import { withFields, type DraftFields } from '../domain/draft';
+import { reviewFields, runningPricing, withDefaults } from '../domain/readDraft';
+import { readRoom } from '../domain/readLines';
+import { useDraftSession, useDraftState } from './useDraft';
+
+const SAVE_FAILURE = 'Could not save the quote. Everything is still here, so try again.';
+
+export function useReview(draftId: string) {
+  const navigation = useAppNavigation();
+  const showQuote = useShowQuote();
+  const drafts = useService(DRAFTS);
+  const profile = useProfile();
+  const session = useDraftSession(draftId);
+  const draft = useDraftState(session, state => state.draft);
+  const fields = withDefaults(draft.fields, profile);
+  const parsers = reviewFields(fields.discountType);
+  const set = (changes: Partial<DraftFields>): void =>
+    session.change(latest => withFields(latest, changes));
+  const saving = useAction(
+    (then: 'show' | 'preview') => drafts.save(session, profile).then(() => then),
+    {
+      failure: SAVE_FAILURE,
+      outdates: [cacheKeys.quotes],
+      onDone: then =>
+        then === 'show'
+          ? showQuote(draftId)
+          : navigation.navigate('PdfPreview', { quoteId: draftId }),
+    },
+  );
+  const sending = useSending(draftId, () =>
+    drafts.save(session, profile).catch(error => {
+      throw new Refusal(messageFor(error, SAVE_FAILURE));
+    }),
+  );
+  const faultyRoom = draft.rooms.find(room => readRoom(room).problem);
+  return {
+    session,
+    fields,
+    rooms: useMemo(() => draft.rooms.map(room => readRoom(room).room), [draft.rooms]),
+    pricing: runningPricing(draft.fields, profile),
+    symbol: usePreferences().currencySymbol,
+    caption: draft.sequence
+      ? quoteNumber(draft.sequence)
+      : 'It gets its number when you save or send it',
+    problem: faultyRoom && readRoom(faultyRoom).problem,
+    fixProblem: () =>
+      faultyRoom && navigation.push('RoomEditor', { draftId, roomId: faultyRoom.id }),
+    editCustomer: () => navigation.navigate('Customer', { draftId }),
+    set,
+    bind: (name: keyof typeof parsers) => ({
+      value: fields[name],
+      error: parsers[name](fields[name]).error,
+      onChangeText: (text: string) => set({ [name]: text }),
+    }),
+    saving,
+    sending,
+  };
+}

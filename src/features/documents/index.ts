@@ -1,0 +1,10 @@
+export { Outbox, OUTBOX } from './application/Outbox';
+export type { Sharing } from './application/ports';
+export { PDFS, QuotePdfs } from './application/QuotePdfs';
+export { QuoteSender, SENDER } from './application/QuoteSender';
+export { SendButtons, SendingNotices } from './components/SendingControls';
+export { useSending } from './hooks/useSending';
+export { devicePrinter } from './infrastructure/devicePrinter';
+export { deviceSharing } from './infrastructure/deviceSharing';
+export { BrandingScreen } from './screens/BrandingScreen';
+export { PdfPreviewScreen } from './screens/PdfPreviewScreen';
