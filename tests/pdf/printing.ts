@@ -15,7 +15,6 @@ interface WorkerFixtures {
 export const test = base.extend<object, WorkerFixtures>({
   // Bundled, because the slices' barrels also export screens, which Node cannot load.
   inspector: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const { bundleForNode } = await import('../../tools/bundleForNode.mjs');
       const { folder, file } = await bundleForNode('tools/print/check/inspect.ts');
@@ -25,7 +24,6 @@ export const test = base.extend<object, WorkerFixtures>({
     { scope: 'worker' },
   ],
   printerFor: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const printers: Partial<Record<Engine, Printer>> = {};
       await provide(async engine => {
