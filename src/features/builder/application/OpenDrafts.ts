@@ -15,6 +15,8 @@ interface Sessions {
 
 export class OpenDrafts {
   readonly store: StoreApi<Sessions>;
+  /** Edits that the user has left, and that exist nowhere else because their write failed. */
+  private unwritten: DraftSession[] = [];
 
   constructor(
     private readonly storage: DraftStorage,
@@ -31,6 +33,7 @@ export class OpenDrafts {
   async restore(): Promise<void> {
     const draft = await this.storage.drafts.getUnnumbered();
     const fresh = draft ? new DraftSession(this.storage, draft, true) : this.blankSession();
+    this.unwritten = [];
     this.store.setState({ fresh, editing: null });
   }
 
@@ -41,8 +44,8 @@ export class OpenDrafts {
   /** Opens a saved quote, with any changes that were left unsaved. A decided one is reopened. */
   async edit(id: string): Promise<DraftSession> {
     let editing = this.find(id);
+    await this.leaveEditing();
     if (!editing) {
-      await this.store.getState().editing?.flush();
       const unsaved = await this.storage.drafts.get(id);
       const draft = unsaved ?? draftOf(await requireQuote(this.quotes, id));
       editing = new DraftSession(this.storage, draft, unsaved !== null);
@@ -55,6 +58,7 @@ export class OpenDrafts {
   /** A first save frees the New Quote tab, so that the next customer never overwrites this one. */
   async save(session: DraftSession, profile: CompanyProfile): Promise<Quote> {
     const quote = await session.save(profile);
+    await this.leaveEditing();
     if (session === this.fresh) {
       this.store.setState({ fresh: this.blankSession(), editing: session });
     }
@@ -70,6 +74,7 @@ export class OpenDrafts {
   async discard(id: string, removal = () => this.storage.drafts.delete(id)): Promise<void> {
     const open = this.find(id);
     await (open ? open.closeAfter(removal) : removal());
+    this.unwritten = this.unwritten.filter(session => session !== open);
     this.store.setState(({ fresh, editing }) => ({
       fresh: fresh === open ? this.blankSession() : fresh,
       editing: editing === open ? null : editing,
@@ -83,7 +88,15 @@ export class OpenDrafts {
 
   private sessions(): DraftSession[] {
     const { fresh, editing } = this.store.getState();
-    return editing ? [fresh, editing] : [fresh];
+    return [...new Set([fresh, editing ?? fresh, ...this.unwritten])];
+  }
+
+  /** Comes before `editing` is replaced, so that nothing typed in it is lost. */
+  private async leaveEditing(): Promise<void> {
+    await this.store.getState().editing?.flush();
+    this.unwritten = this.sessions().filter(
+      session => session !== this.fresh && session.store.getState().isUnstored,
+    );
   }
 
   private blankSession(): DraftSession {

@@ -37,7 +37,14 @@ export function listQuotes(sql: Sql, listing: QuoteListing): Promise<QuoteSummar
     .limit(listing.limit);
 }
 
-export function readLedger(sql: Sql, { statuses, from, to }: LedgerFilter): Promise<LedgerEntry[]> {
+export async function readLedger(
+  sql: Sql,
+  { statuses, from, to }: LedgerFilter,
+): Promise<LedgerEntry[]> {
+  // Drizzle writes an empty list as `false`, a word that the oldest supported SQLite lacks.
+  if (statuses.length === 0) {
+    return [];
+  }
   const { decidedAt, jobAddress, subtotal, discount, tax } = quoteTable;
   const who = { sequence, date, customerName, jobAddress, status, decidedAt };
   return sql
