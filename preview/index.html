@@ -19,6 +19,10 @@
         overflow: hidden;
         transform: translateZ(0);
       }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
       #root {
         display: flex;
         height: 100%;

@@ -1,15 +1,7 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabNavigationOptions,
-} from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import type { IconName } from '../components/icons';
 import { useColors, useScheme } from '../components/theme/colors';
 import {
   CustomerScreen,
@@ -25,6 +17,7 @@ import { SettingsScreen } from '../features/settings';
 import { ExportScreen, QuoteListScreen, SavedQuoteScreen } from '../features/tracking';
 import { useLaunchData } from '../infrastructure/hooks/useLaunchData';
 import type { QuotesTabRoutes, Routes, TabRoutes } from '../infrastructure/routes';
+import { tab, useTabBarOptions } from './tabBar';
 
 const Root = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -33,24 +26,6 @@ const QuotesStack = createNativeStackNavigator<QuotesTabRoutes>();
 // Each screen draws its own header.
 const NO_HEADER = { headerShown: false };
 const TITLE = { formatter: () => 'Room Quote' };
-const LARGEST_TAB_TEXT = 1.4;
-
-function tab(title: string, icon: IconName): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'link' : 'muted'} size={24} />,
-    tabBarLabel: ({ focused }) => (
-      <AppText
-        variant="badge"
-        tone={focused ? 'link' : 'muted'}
-        maxFontSizeMultiplier={LARGEST_TAB_TEXT}
-      >
-        {title}
-      </AppText>
-    ),
-    tabBarAccessibilityLabel: title,
-  };
-}
 
 function QuotesTab(): ReactElement {
   return (
@@ -62,18 +37,8 @@ function QuotesTab(): ReactElement {
 }
 
 function Tabs(): ReactElement {
-  const labelHeight = 16 * useWindowDimensions().fontScale;
-  const tabBarStyle = { height: 42 + labelHeight + useSafeAreaInsets().bottom };
-  const tabBarHideOnKeyboard = Platform.OS === 'android';
   return (
-    <Tab.Navigator
-      screenOptions={{
-        ...NO_HEADER,
-        tabBarStyle,
-        tabBarHideOnKeyboard,
-        tabBarLabelPosition: 'below-icon',
-      }}
-    >
+    <Tab.Navigator screenOptions={{ ...NO_HEADER, ...useTabBarOptions() }}>
       <Tab.Screen
         name="Quotes"
         component={QuotesTab}

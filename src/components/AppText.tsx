@@ -37,5 +37,5 @@ export function AppText({
   className = '',
   ...props
 }: Props): ReactElement {
-  return <Text className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+  return <Text className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
 }

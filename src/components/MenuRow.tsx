@@ -19,7 +19,6 @@ interface Props {
 export function MenuRow({ icon, label, value, isDanger, leadsOn, onPress }: Props): ReactElement {
   return (
     <Touch
-      aria-label={label}
       accessibilityHint={value}
       onPress={onPress}
       className="flex-row items-center gap-3 py-2.5"
@@ -30,7 +29,7 @@ export function MenuRow({ icon, label, value, isDanger, leadsOn, onPress }: Prop
           {label}
         </AppText>
         {value ? (
-          <AppText variant="small" tone="muted">
+          <AppText variant="small" tone="muted" aria-hidden>
             {value}
           </AppText>
         ) : null}

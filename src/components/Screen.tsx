@@ -21,8 +21,13 @@ function Header({ title, isTop, headerAction }: Omit<Props, 'children'>): ReactE
   const navigation = useAppNavigation();
   if (isTop) {
     return (
-      <View className="min-h-16 flex-row flex-wrap items-center justify-between px-4 py-2">
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4} className="max-w-full">
+      <View className="flex-row flex-wrap items-center justify-between px-4 pb-2 pt-3">
+        <AppText
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+          className="max-w-full py-1"
+        >
           {title}
         </AppText>
         {headerAction}

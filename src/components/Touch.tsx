@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
-import { forgetLastTap, isSecondTap } from './doubleTap';
+import { forgetLastTap, isSecondTap, type Tap } from './doubleTap';
 
 export interface TouchProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
@@ -18,12 +18,13 @@ export function Touch({
   className = '',
   ...props
 }: TouchProps): ReactElement {
+  const control = useId();
   const press = (event?: GestureResponderEvent): void => {
-    const { pageX, pageY } = event?.nativeEvent ?? {};
+    const { pageX, pageY, detail }: Partial<Tap> = event?.nativeEvent ?? {};
     if (repeats) {
       forgetLastTap();
       onPress();
-    } else if (!isSecondTap(pageX, pageY, performance.now())) {
+    } else if (!isSecondTap({ control, at: performance.now(), pageX, pageY, detail })) {
       onPress();
     }
   };

@@ -1,20 +1,31 @@
 const WINDOW_MS = 300;
 const RADIUS = 16;
 
-let last: { x: number; y: number; at: number } | undefined;
+export interface Tap {
+  control: string;
+  at: number;
+  /** Absent for a press from a keyboard or an assistive tool. */
+  pageX?: number;
+  pageY?: number;
+  /** A browser's own count of clicks. Phones give none. */
+  detail?: number;
+}
+
+let last: Tap | undefined;
 
 /**
- * Tells the second tap of a double tap. It is judged by place, not by control, because the first
- * tap often puts another button under the thumb. Presses with no place come from assistive tools.
+ * Tells the second tap of a double tap. It is judged by place as well as by control, because the
+ * first tap often puts another button under the thumb.
  */
-export function isSecondTap(x: number | undefined, y: number | undefined, at: number): boolean {
-  const before = last;
-  last = x && y ? { x, y, at } : undefined;
+export function isSecondTap(tap: Tap): boolean {
+  const first = last;
+  last = tap;
+  if (!first?.pageX || !first.pageY || !tap.pageX || !tap.pageY) {
+    return false;
+  }
+  const isNear = Math.hypot(tap.pageX - first.pageX, tap.pageY - first.pageY) < RADIUS;
   return (
-    before !== undefined &&
-    last !== undefined &&
-    at - before.at < WINDOW_MS &&
-    Math.hypot(last.x - before.x, last.y - before.y) < RADIUS
+    isNear && tap.at - first.at < WINDOW_MS && (tap.control === first.control || tap.detail !== 1)
   );
 }
 

@@ -28,3 +28,21 @@ export async function drawnLogo(fill = '#B45309') {
   const buffer = await sharp(Buffer.from(svg)).png().toBuffer();
   return { name: 'logo.png', mimeType: 'image/png', buffer };
 }
+
+/** Saves a quote of one GFCI outlet and ends on its screen. */
+export async function quickQuote(phone, customer, fields = {}) {
+  await phone.startQuote(customer, fields);
+  await phone.addRoom('Kitchen', { 'GFCI outlet': 1 });
+  await phone.save();
+}
+
+/** Makes the native calls that match fail, until it is called with no pattern. */
+export function failCalls(page, pattern = null) {
+  return page.evaluate(source => {
+    window.device.onCall = ({ module, detail }) => {
+      if (source && new RegExp(source).test(`${module} ${detail}`)) {
+        throw new Error('The disk is full');
+      }
+    };
+  }, pattern);
+}

@@ -4,7 +4,7 @@ export { GroupTitle } from './components/GroupTitle';
 export { ROOM_ICONS } from './components/roomIcons';
 export { BLANK_FEATURE, readCustomFeature } from './domain/customFeature';
 export * from './domain/feature';
-export { coverageText, UNIT_LABELS } from './domain/featureRows';
+export { coverageText, UNIT_LABELS } from './domain/unitText';
 export { featuresById } from './domain/featuresById';
 export {
   featuresForRoom,

@@ -9,4 +9,3 @@ export * from './domain/quote';
 export * from './domain/status';
 export * from './domain/totals';
 export { sqliteQuotes } from './infrastructure/sqliteQuotes';
-export { lineTitle } from '../../domain/item';

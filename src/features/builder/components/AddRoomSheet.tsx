@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Confirmation } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
@@ -22,12 +22,13 @@ const TITLES = {
 };
 
 function RoomChoices({ vm }: { vm: ReturnType<typeof useAddRoom> }): ReactElement {
+  const tileWidth = useWindowDimensions().fontScale > 1.3 ? 'w-1/2' : 'w-1/3';
   return (
     <>
       <Notice message={vm.adding.error} />
       <View className="-m-1 flex-row flex-wrap">
         {ROOM_TYPES.map(roomType => (
-          <View key={roomType} className="min-w-[33.3%] p-1">
+          <View key={roomType} className={`p-1 ${tileWidth}`}>
             <Touch
               className="grow items-center gap-1.5 rounded-2xl border border-line bg-card px-1 py-3"
               onPress={() =>
@@ -37,7 +38,9 @@ function RoomChoices({ vm }: { vm: ReturnType<typeof useAddRoom> }): ReactElemen
               }
             >
               <Icon name={ROOM_ICONS[roomType]} color="link" size={26} />
-              <AppText variant="badge">{roomType}</AppText>
+              <AppText variant="badge" className="text-center">
+                {roomType}
+              </AppText>
             </Touch>
           </View>
         ))}

@@ -65,12 +65,12 @@ export function BuilderBar({ session, symbol, roomId }: Props): ReactElement {
             kind="secondary"
             icon="add"
             label="Add room"
-            className="grow basis-32"
+            className="min-w-32 grow"
             onPress={() => setIsAdding(true)}
           />
           <Button
             label="Review"
-            className="grow basis-32"
+            className="min-w-32 grow"
             onPress={() => navigation.navigate('Review', { draftId })}
           />
         </ButtonRow>

@@ -46,9 +46,11 @@ export const LineRow = memo(({ lines, lineKey, feature, symbol, onOptions }: Pro
   return (
     <View className={`gap-1.5 border-b border-line px-4 py-2.5 ${fill}`}>
       <View>
-        <View className="flex-row items-start gap-2">
-          <FeatureName name={line.name} qualifier={line.qualifier} />
-          <AppText variant="strong" className="min-w-20 max-w-[60%] text-right">
+        <View className="flex-row flex-wrap items-start gap-x-2">
+          <View className="shrink grow basis-40">
+            <FeatureName name={line.name} qualifier={line.qualifier} />
+          </View>
+          <AppText variant="strong" className="ml-auto min-w-20 max-w-full text-right">
             {item && item.quantity > 0 ? formatMoney(lineTotal(item), symbol) : ''}
           </AppText>
         </View>

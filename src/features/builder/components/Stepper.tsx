@@ -21,7 +21,7 @@ const StepButton = memo(({ name, direction, onStep }: StepProps) => {
       icon={direction > 0 ? 'add' : 'subtract'}
       label={`${direction > 0 ? 'Increase' : 'Decrease'} ${name}`}
       color={direction > 0 ? 'on-primary' : 'ink'}
-      className={`rounded-xl ${direction > 0 ? 'bg-primary' : 'bg-fill'}`}
+      className={`rounded-xl ${direction > 0 ? 'bg-primary' : 'border border-edge bg-card'}`}
       onPress={() => onStep(direction)}
       onLongPress={() => {
         onStep(direction);

@@ -3,11 +3,17 @@ import { useStore } from 'zustand';
 import type { UndoOffer } from '../../../components/UndoNotice';
 import { countOf } from '../../../domain/text';
 import { usePreferences } from '../../../infrastructure/hooks/usePreferences';
-import { featuresForRoom, useCatalog, useFeatureSearch, type StarterSet } from '../../catalog';
+import {
+  featuresById,
+  featuresForRoom,
+  useCatalog,
+  useFeatureSearch,
+  type StarterSet,
+} from '../../catalog';
 import { RoomLines } from '../application/RoomLines';
 import type { DraftLine } from '../domain/draft';
 import { catalogRows, inRoomRows, searchRows } from '../domain/editorRows';
-import { putLine, removeLine } from '../domain/lineEdits';
+import { linesByKey, putLine, removeLine } from '../domain/lineEdits';
 import { restoreLines, starterLines } from '../domain/presetLines';
 import { useDraftSession } from './useDraft';
 
@@ -25,15 +31,20 @@ export function useRoomEditor(draftId: string, roomId: string) {
   const [undoOffer, setUndoOffer] = useState<UndoOffer>();
   // Rows are laid out from a snapshot that no stepper renews, so they never move under the thumb.
   const [snapshot, setSnapshot] = useState(lines.room);
+  // A feature made here stays at the top, where the user sees it arrive.
+  const [catalogOnOpening] = useState(catalog);
   const matches = useFeatureSearch(search, roomType);
   const rows = useMemo(() => {
     if (matches) {
       return searchRows(snapshot, search, matches);
     }
+    const listed = catalog.filter(
+      ({ id }) => featuresById(catalogOnOpening).has(id) || !linesByKey(snapshot).has(id),
+    );
     return showsOnlyInRoom
       ? inRoomRows(snapshot)
-      : catalogRows(snapshot, featuresForRoom(catalog, roomType));
-  }, [snapshot, search, matches, showsOnlyInRoom, catalog, roomType]);
+      : catalogRows(snapshot, featuresForRoom(listed, roomType));
+  }, [snapshot, search, matches, showsOnlyInRoom, catalog, catalogOnOpening, roomType]);
 
   const show = (text: string, onlyInRoom: boolean): void => {
     setSnapshot(lines.room);

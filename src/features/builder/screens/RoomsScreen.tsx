@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { List } from '../../../components/Scrollers';
@@ -41,12 +41,7 @@ export function RoomsScreen({ route }: ScreenProps<'Rooms'>): ReactElement {
             <AppText variant="strong" tone="muted" className="flex-1">
               {vm.customer}
             </AppText>
-            <Button
-              kind="link"
-              label="Edit customer"
-              className="shrink"
-              onPress={vm.editCustomer}
-            />
+            <IconButton icon="edit" label="Edit customer" onPress={vm.editCustomer} />
           </View>
         }
         ListEmptyComponent={

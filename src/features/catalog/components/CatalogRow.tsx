@@ -6,7 +6,7 @@ import { FieldError } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { PriceInput } from '../../../components/PriceInput';
 import type { CatalogFeature } from '../domain/feature';
-import { coverageText } from '../domain/featureRows';
+import { coverageText } from '../domain/unitText';
 import { usePriceField } from '../hooks/usePriceField';
 import { FeatureName } from './FeatureName';
 

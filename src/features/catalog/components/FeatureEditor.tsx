@@ -8,14 +8,14 @@ import { newId } from '../../../domain/newId';
 import { UNITS } from '../../../domain/quantity';
 import { featureFields, readCustomFeature, type FeatureForm } from '../domain/customFeature';
 import { CATEGORIES, ROOM_TYPES } from '../domain/feature';
-import { UNIT_LABELS } from '../domain/featureRows';
+import { UNIT_LABELS } from '../domain/unitText';
 import { useCatalogWrite } from '../hooks/useCatalogWrite';
 
 interface Props {
   /** Absent for a new feature. */
   id?: string;
   initial: FeatureForm;
-  onSaved: () => void;
+  onSaved: (name: string) => void;
 }
 
 export function FeatureEditor({ id, initial, onSaved }: Props): ReactElement {
@@ -24,7 +24,7 @@ export function FeatureEditor({ id, initial, onSaved }: Props): ReactElement {
   useSheetGuard(formState.isDirty);
   const saving = useCatalogWrite(
     (catalog, form: FeatureForm) => catalog.saveCustom(readCustomFeature(id ?? newId(), form)),
-    onSaved,
+    () => onSaved(watch('name').trim()),
   );
   const bind = (name: keyof typeof featureFields) => ({
     control,

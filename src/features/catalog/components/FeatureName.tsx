@@ -4,7 +4,7 @@ import type { Item } from '../../../domain/item';
 
 export function FeatureName({ name, qualifier }: Pick<Item, 'name' | 'qualifier'>): ReactElement {
   return (
-    <AppText variant="strong" className="shrink grow">
+    <AppText variant="strong">
       {name}
       {qualifier !== '' && (
         <AppText variant="small" tone="muted" className="font-normal">{` (${qualifier})`}</AppText>

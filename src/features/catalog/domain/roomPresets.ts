@@ -36,11 +36,13 @@ export function featuresForRoom(catalog: CatalogFeature[], roomType: RoomType): 
   );
   const common = commonFeatureIds.flatMap(id => offered.find(feature => feature.id === id) ?? []);
   const rest = offered.filter(feature => !common.includes(feature));
-  const byCategory = CATEGORIES.map(title => ({
+  const first = common.length > 0 ? [{ title: 'Most common', features: common }] : [];
+  return [...first, ...byCategory(rest)];
+}
+
+export function byCategory(features: CatalogFeature[]): FeatureGroup[] {
+  return CATEGORIES.map(title => ({
     title,
-    features: rest.filter(feature => feature.category === title),
-  }));
-  return [{ title: 'Most common', features: common }, ...byCategory].filter(
-    group => group.features.length > 0,
-  );
+    features: features.filter(feature => feature.category === title),
+  })).filter(group => group.features.length > 0);
 }

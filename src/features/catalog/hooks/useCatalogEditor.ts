@@ -3,7 +3,7 @@ import type { UndoOffer } from '../../../components/UndoNotice';
 import { countOf } from '../../../domain/text';
 import { usePreferences } from '../../../infrastructure/hooks/usePreferences';
 import type { CatalogFeature } from '../domain/feature';
-import { byCategory } from '../domain/featureRows';
+import { byCategory } from '../domain/roomPresets';
 import type { PriceChange } from '../domain/priceAdjustment';
 import { useCatalog, useFeatureSearch } from './useCatalog';
 import { useCatalogWrite } from './useCatalogWrite';
@@ -45,6 +45,10 @@ export function useCatalogEditor() {
       setSheet({ kind: 'options', feature });
     }, []),
     closeSheet: () => setSheet(undefined),
+    onAdded: (name: string) => {
+      setSearch(name);
+      setSheet(undefined);
+    },
     onAdjusted: (changes: PriceChange[]) => {
       setAdjusted(changes);
       setSheet(undefined);

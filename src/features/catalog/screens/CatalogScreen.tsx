@@ -72,7 +72,7 @@ export function CatalogScreen(): ReactElement {
       />
       {sheet?.kind === 'add' && (
         <Sheet title="New feature" onClose={vm.closeSheet}>
-          <FeatureEditor initial={{ ...BLANK_FEATURE, name: vm.search }} onSaved={vm.closeSheet} />
+          <FeatureEditor initial={{ ...BLANK_FEATURE, name: vm.search }} onSaved={vm.onAdded} />
         </Sheet>
       )}
       {sheet?.kind === 'adjust' && (

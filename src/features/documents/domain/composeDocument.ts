@@ -6,7 +6,7 @@ import { acceptanceSection, footerNoteSection, titledText } from './blocks/prose
 import { roomSections } from './blocks/rooms';
 import { summarySection } from './blocks/summary';
 import { totalsSection } from './blocks/totals';
-import { htmlFile, SCREEN_WIDTH } from './htmlFile';
+import { htmlFile } from './htmlFile';
 import { classic } from './layouts/classic';
 import { compact } from './layouts/compact';
 import { modern } from './layouts/modern';
@@ -22,8 +22,6 @@ export interface ComposedDocument {
   pageCount: number;
   paper: PaperSize;
 }
-
-export const PREVIEW_WIDTH = SCREEN_WIDTH;
 
 const DESIGNS: Record<Layout, Design> = { classic, modern, compact };
 

@@ -7,7 +7,7 @@ import { escapeHtml } from './type/userText';
 const PREVIEW_GAP = 24;
 
 /** The width in CSS px of the document on a screen: a sheet and the ground beside it. */
-export const SCREEN_WIDTH = PAGE_WIDTH + 2 * PREVIEW_GAP;
+const SCREEN_WIDTH = PAGE_WIDTH + 2 * PREVIEW_GAP;
 
 // The phones print with JavaScript and file access on.
 const CONTENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
