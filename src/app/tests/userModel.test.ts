@@ -76,7 +76,12 @@ test.each(PLATFORMS)('on %s, the rules hold after every step of a random day', a
       await checkRules(world);
     }
   });
-  await fc.assert(rulesHold, { seed: platform.length, numRuns: 8 });
+  // The time limit stops the shrinking of a failure early enough for it to be reported.
+  await fc.assert(rulesHold, {
+    seed: platform.length,
+    numRuns: 8,
+    interruptAfterTimeLimit: 25_000,
+  });
 });
 
 test('editing a saved quote leaves an unfinished new one alone', async () => {

@@ -25,7 +25,7 @@ export function setClock(localTime) {
 /** The "PDF" holds the HTML that it was printed from, so that a test can read it. */
 export const printAsText = async html => ({ pdf: Buffer.from(html), pageCount: 1 });
 
-export async function openApp() {
+async function openApp() {
   const services = await startApp();
   const tokens = {
     ...{ drafts: DRAFTS, quotes: QUOTES, catalog: CATALOG, presets: PRESETS, company: COMPANY },

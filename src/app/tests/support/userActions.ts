@@ -9,7 +9,7 @@ import { addRoom, changeCompany, featureLine, save, type } from './user';
  * make of it. A job is a customer's name and its lines, each as [quantity, cents].
  */
 
-export const FEATURE = 'gfci-outlet';
+const FEATURE = 'gfci-outlet';
 const BLANK_JOB = { name: '', lines: [] };
 
 export async function setUp(world) {
