@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useAction } from '../../../infrastructure/hooks/useAction';
 import { useService } from '../../../infrastructure/services';
 import type { Customer } from '../../quotes';
@@ -23,7 +24,10 @@ export function useCustomerForm(session: DraftSession, onNext: () => void) {
       parse: customerFields[name],
       onTyped: (text: string) => session.change(draft => withFields(draft, { [name]: text })),
     }),
-    next: form.handleSubmit(onNext),
+    next: form.handleSubmit(() => {
+      Keyboard.dismiss();
+      onNext();
+    }),
     isStarted: useDraftState(session, ({ draft }) => !isBlank(draft)),
     roomCount: useDraftState(session, ({ draft }) => draft.rooms.length),
     isAskingToClear,

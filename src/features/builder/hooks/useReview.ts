@@ -54,8 +54,13 @@ export function useReview(draftId: string) {
       ? quoteNumber(draft.sequence)
       : 'It gets its number when you save or send it',
     problem: faultyRoom && readRoom(faultyRoom).problem,
-    fixProblem: () =>
-      faultyRoom && navigation.push('RoomEditor', { draftId, roomId: faultyRoom.id }),
+    fixProblem: () => {
+      if (faultyRoom) {
+        // By way of Rooms, so that no room is open in two editors.
+        navigation.popTo('Rooms', { draftId });
+        navigation.navigate('RoomEditor', { draftId, roomId: faultyRoom.id });
+      }
+    },
     editCustomer: () => navigation.navigate('Customer', { draftId }),
     set,
     bind: (name: keyof typeof parsers) => ({
