@@ -34,9 +34,9 @@ export async function removeMatching(
   }
 }
 
-export async function removeScratchFiles(files: FileStore, prefix: string): Promise<void> {
+export async function removeScratchFiles(files: FileStore, names: RegExp): Promise<void> {
   for (const folder of files.scratchFolders) {
-    await removeMatching(files, folder, name => name.startsWith(prefix));
+    await removeMatching(files, folder, name => names.test(name));
   }
 }
 

@@ -6,6 +6,8 @@ import { removeScratchFiles, type FileStore } from '../../../infrastructure/file
 import type { PhotoLibrary, PickedPhoto } from '../application/ports';
 
 const LONGEST_SIDE = 600;
+// Android gives its copies a prefix. iOS names them with a bare UUID.
+const TEMPORARY_NAMES = /^(rn_image_picker_lib_temp_|[0-9A-F-]{36}\.(jpg|png|gif)$)/;
 const NOT_AN_IMAGE = 'That file could not be read as an image. Choose a PNG or JPEG.';
 const NO_ACCESS =
   'This app may not open your photos. Allow it in the phone’s settings, or go on without a logo.';
@@ -42,6 +44,6 @@ async function pick(): Promise<PickedPhoto | null> {
 export function devicePhotos(files: FileStore): PhotoLibrary {
   return {
     pick,
-    removeTemporaryCopies: () => removeScratchFiles(files, 'rn_image_picker_lib_temp_'),
+    removeTemporaryCopies: () => removeScratchFiles(files, TEMPORARY_NAMES),
   };
 }

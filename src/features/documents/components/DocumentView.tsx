@@ -4,6 +4,8 @@ import { composeDocument, type DocumentSource } from '../domain/composeDocument'
 
 // An address outside this list would open in another app without asking the handler below.
 const ANY_ORIGIN = ['*'];
+// Android takes only an array, and iOS warns whenever it is a new one.
+const NO_DETECTORS: ['none'] = ['none'];
 
 /** The same HTML that is printed, since Android's web view cannot show a PDF. */
 export function DocumentView(props: { source: DocumentSource; slack?: number }): ReactElement {
@@ -20,7 +22,7 @@ export function DocumentView(props: { source: DocumentSource; slack?: number }):
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
       javaScriptEnabled={false}
       setSupportMultipleWindows={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       incognito
       textZoom={100}
       onRenderProcessGone={remount}

@@ -8,6 +8,7 @@ import type { PdfPrinter } from '../application/ports';
 // iOS has no timeout of its own. Android's is 30 s, and must come first.
 const TIMEOUT_MS = 35_000;
 const TEMPORARY_PREFIX = 'printing-';
+const TEMPORARY_NAMES = new RegExp(`^${TEMPORARY_PREFIX}`);
 
 export function devicePrinter(files: FileStore): PdfPrinter {
   // The library has one web view: a second call would fail, or orphan the first.
@@ -25,6 +26,6 @@ export function devicePrinter(files: FileStore): PdfPrinter {
         }
         return { path: filePath, pageCount: Number(numberOfPages) };
       }),
-    removeTemporaryFiles: () => inTurn(() => removeScratchFiles(files, TEMPORARY_PREFIX)),
+    removeTemporaryFiles: () => inTurn(() => removeScratchFiles(files, TEMPORARY_NAMES)),
   };
 }

@@ -1,12 +1,12 @@
 import { AppState, Linking, Platform } from 'react-native';
 import Share, { Social, type ShareOptions } from 'react-native-share';
 import type { Attachment, SendOutcome, Sharing } from '../application/ports';
-import type { MailText } from '../domain/mailText';
 
 const GMAIL = 'com.google.android.gm';
 
 // iOS reports these as completed, though nothing has reached the customer yet.
-const STAYS_WITH_USER = /CopyToPasteboard|Print|SaveToFiles|AddToiCloudDrive|Markup|OpenIn/i;
+const STAYS_WITH_USER =
+  /CopyToPasteboard|Print|SaveToFiles|AddToiCloudDrive|Markup|OpenIn|mobilenotes/i;
 
 function fileOptions({ path, mimeType }: Attachment): { url: string; type: string } {
   return { url: `file://${path}`, type: mimeType };
@@ -35,21 +35,27 @@ async function openIosSheet(options: ShareOptions): Promise<SendOutcome> {
   return STAYS_WITH_USER.test(message ?? '') ? 'unconfirmed' : 'shared';
 }
 
-async function mail(file: Attachment, { recipient, ...text }: MailText): Promise<SendOutcome> {
-  const options = { ...fileOptions(file), ...text, ...(recipient ? { email: recipient } : {}) };
-  if (Platform.OS !== 'ios') {
-    if (!(await Linking.canOpenURL('mailto:'))) {
-      return 'no mail';
-    }
-    // The library's e-mail option means Gmail there. The sheet passes the recipient to any other.
-    if (!(await Share.isPackageInstalled(GMAIL)).isInstalled) {
-      return openAndroidSheet(options);
-    }
+/** This resolves when the composer opens, and its result is the same for send and cancel. */
+async function openComposer(options: ShareOptions): Promise<SendOutcome> {
+  await Share.shareSingle({ ...options, social: Social.Email });
+  return 'unconfirmed';
+}
+
+async function mailOnAndroid(options: ShareOptions): Promise<SendOutcome> {
+  if (!(await Linking.canOpenURL('mailto:'))) {
+    return 'no mail';
   }
+  // The library's composer means Gmail here. The sheet passes the recipient to any other app.
+  if (!(await Share.isPackageInstalled(GMAIL)).isInstalled) {
+    return openAndroidSheet(options);
+  }
+  // A Gmail that was disabled still counts as installed, and then fails to start.
+  return openComposer(options).catch(() => openAndroidSheet(options));
+}
+
+async function mailOnIos(options: ShareOptions): Promise<SendOutcome> {
   try {
-    // This resolves when the composer opens, and its result is the same for send and cancel.
-    await Share.shareSingle({ ...options, social: Social.Email });
-    return 'unconfirmed';
+    return await openComposer(options);
   } catch (error) {
     if (/Mail services are not available/.test((error as Error).message)) {
       return 'no mail';
@@ -63,5 +69,8 @@ export const deviceSharing: Sharing = {
     const options = { ...fileOptions(file), subject };
     return Platform.OS === 'ios' ? openIosSheet(options) : openAndroidSheet(options);
   },
-  mail,
+  mail: (file, { recipient, ...text }) => {
+    const options = { ...fileOptions(file), ...text, ...(recipient ? { email: recipient } : {}) };
+    return Platform.OS === 'ios' ? mailOnIos(options) : mailOnAndroid(options);
+  },
 };
