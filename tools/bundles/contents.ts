@@ -10,7 +10,7 @@ const NOT_FOR_PHONES = [
 ];
 
 /** NativeWind bundles its style file without complaint even when that file is empty. */
-const COMPILED_STYLES = /injectData\)\(\{"\$compiled":true,.*\brules:\{"?\w/;
+const COMPILED_STYLES = /injectData\)\(\{"\$compiled":true,.*\brules:\{[^}]/;
 
 async function bundledFiles({ sourceMapFile }: ReleaseBundle): Promise<string[]> {
   const { sources }: { sources: string[] } = JSON.parse(await readFile(sourceMapFile, 'utf8'));
