@@ -15,7 +15,8 @@ export function LeaveGuard({ hasChanges, isSaved }: Props): ReactElement | null 
   const [heldBack, setHeldBack] = useState<NavigationAction>();
   usePreventRemove(hasChanges && !isSaved, ({ data }) => setHeldBack(data.action));
   useEffect(() => {
-    if (isSaved) {
+    // Setup has no screen behind it.
+    if (isSaved && navigation.canGoBack()) {
       navigation.goBack();
     }
   }, [isSaved, navigation]);
