@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { startTransition, useOptimistic, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -11,15 +11,22 @@ interface Props {
   onChange: (text: string) => void;
 }
 
+/** A letter shows at once. The results follow, and give way to the next letter. */
 export function SearchField({ label, placeholder, text, onChange }: Props): ReactElement {
+  const [typed, showTyped] = useOptimistic(text);
+  const type = (next: string): void =>
+    startTransition(() => {
+      showTyped(next);
+      onChange(next);
+    });
   return (
     <View className="shrink grow flex-row items-center rounded-xl border border-edge bg-card pl-3">
       <Icon name="search" size={18} />
       <Input
         aria-label={label}
         placeholder={placeholder}
-        value={text}
-        onChangeText={onChange}
+        value={typed}
+        onChangeText={type}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
