@@ -51,7 +51,7 @@ export function QuoteListScreen(): ReactElement {
         )}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        windowSize={7}
+        windowSize={3}
         onEndReached={vm.loadMore}
         ListEmptyComponent={<NoQuotes vm={vm} />}
         ListFooterComponent={
