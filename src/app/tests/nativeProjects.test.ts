@@ -139,6 +139,14 @@ describe('the installed libraries', () => {
     ).not.toContain('jcenter');
   });
 
+  it('keep Android from deleting a damaged database', () => {
+    const plugin = 'platforms/android/src/main/java/org/pgsqlite/SQLitePlugin.java';
+
+    expect(read(`node_modules/react-native-sqlite-storage/${plugin}`)).toMatch(
+      /openFlags,\s+damaged ->/,
+    );
+  });
+
   it('give autolinking no invalid key', () => {
     expect(read('node_modules/react-native-sqlite-storage/react-native.config.js')).toContain(
       'ios: {},',
