@@ -3,7 +3,8 @@ import { Notice } from './Notice';
 
 export interface UndoOffer {
   message: string;
-  undo: () => void;
+  /** Absent when nothing was changed. */
+  undo?: () => void;
 }
 
 interface Props {
@@ -17,7 +18,7 @@ export function UndoNotice({ offer, onDismiss }: Props): ReactElement | null {
     <Notice
       kind="info"
       message={offer.message}
-      actions={[{ label: 'Undo', onPress: offer.undo }]}
+      actions={offer.undo && [{ label: 'Undo', onPress: offer.undo }]}
       onDismiss={onDismiss}
     />
   ) : null;

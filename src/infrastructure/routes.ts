@@ -21,7 +21,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Customer: { draftId: string };
   Rooms: { draftId: string };
-  RoomEditor: { draftId: string; roomId: string };
+  RoomEditor: { draftId: string; roomId: string; showsOnlyInRoom?: boolean };
   Review: { draftId: string };
   PdfPreview: { quoteId: string };
   Company: undefined;

@@ -134,3 +134,34 @@ test('a sent quote keeps its look until it is given the current one', async ({ p
   await expect(phone.text('Changed since it was sent')).toBeVisible();
   expect(await pdfText(await phone.send('Share'))).toContain('€45.00');
 });
+
+test('changes made after sending are never mistaken for what was sent', async ({ phone }) => {
+  await phone.startQuote('Sample Customer');
+  await phone.addRoom('Kitchen', { 'GFCI outlet': 1 });
+  await phone.tap('Review');
+  await phone.send('Share');
+  await expect(phone.text('Did you send it?')).toBeVisible();
+  await phone.fill({ 'Tax rate %': '8' });
+  await expect(phone.text('Did you send it?')).toHaveCount(0);
+  await phone.tap('Back', 3);
+  await expect(phone.button('Continue')).toBeVisible();
+  await expect(phone.button('Share')).toHaveCount(0);
+  await phone.tap('Discard them');
+  await phone.tap('Discard');
+  expect(await pdfText(await phone.send('Share'))).not.toContain('Tax');
+});
+
+test('an amount does not become a percentage, and an unused row needs no price', async ({
+  phone,
+}) => {
+  await phone.startQuote('Sample Customer');
+  await phone.addRoom('Kitchen', { 'GFCI outlet': 2 });
+  await phone.fill({ 'Dimmer price': '' });
+  await phone.tap('Review');
+  await phone.tap('Amount');
+  await phone.fill({ 'Discount amount': '50' });
+  await phone.tap('Percent');
+  await expect(phone.field('Discount %')).toHaveValue('');
+  await phone.tap('Save as Pending');
+  await expect(phone.text('Q-0001')).toBeVisible();
+});

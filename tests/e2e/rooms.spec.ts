@@ -28,8 +28,11 @@ test('rooms are numbered, renamed, duplicated, moved and deleted with Undo', asy
   await expect.poll(() => roomNames(phone)).toEqual(['Bedroom', 'Nursery', 'Bedroom 2']);
   await expect(phone.text('$280.00')).toHaveCount(2);
   await choose('Bedroom', 'Delete');
-  await expect.poll(() => roomNames(phone)).toEqual(['Nursery', 'Bedroom 2']);
+  await choose('Nursery', 'Delete');
+  await expect.poll(() => roomNames(phone)).toEqual(['Bedroom 2']);
   await phone.tap('Undo');
+  await expect(phone.text('Bedroom deleted.')).toBeVisible();
+  await phone.button('Undo').press('Enter');
   await expect.poll(() => roomNames(phone)).toEqual(['Bedroom', 'Nursery', 'Bedroom 2']);
 });
 
@@ -42,8 +45,9 @@ test('a starter set keeps what was entered, and Undo takes back only the set', a
   await expect(phone.field('Recessed light quantity')).toHaveValue('2');
   await expect(phone.field('Dimmer quantity')).toHaveValue('1');
   await phone.tap('Increase GFCI outlet');
+  await phone.tap('Increase Dimmer');
   await phone.tap('Undo');
-  await expect(subtotal(page)).toContainText('$345.00');
+  await expect(subtotal(page)).toContainText('$465.00');
 });
 
 test('a room is kept as a preset, then reused, renamed and removed', async ({ phone, page }) => {
@@ -127,6 +131,7 @@ test('bad input stays as typed, survives a restart and cannot be saved', async (
 }) => {
   await phone.addRoom('Kitchen', { Dimmer: 1 });
   await phone.fill({ 'GFCI outlet quantity': '1.5', 'Dimmer price': '-5' });
+  await phone.tap('Increase GFCI outlet');
   await expect(phone.text('Quantity must be a whole number.')).toBeVisible();
   await expect(phone.text('Price cannot be negative.')).toBeVisible();
   await phone.tap('Review');

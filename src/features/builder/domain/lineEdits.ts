@@ -39,9 +39,12 @@ export function removeLine(room: DraftRoom, key: string): DraftRoom {
   return { ...room, lines: room.lines.filter(line => line.key !== key) };
 }
 
+/** A quantity that cannot be read stays as typed. */
 export function stepped(line: DraftLine, direction: 1 | -1): DraftLine {
-  const quantity = stepQuantity(readLine(line).quantity.value ?? 0, line.unit, direction);
-  return { ...line, quantity: String(quantity) };
+  const { value } = readLine(line).quantity;
+  return value === undefined
+    ? line
+    : { ...line, quantity: String(stepQuantity(value, line.unit, direction)) };
 }
 
 /** A second line for the same item, to take its own price and note. */

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { Refusal } from '../../../domain/Refusal';
 import { featuresById, type CatalogFeature, type PresetLine, type StarterSet } from '../../catalog';
 import { draftLinesOf, type DraftLine, type DraftRoom } from './draft';
@@ -21,11 +22,15 @@ export function starterLines(
   });
 }
 
-/** Puts the given lines back as they were in `before`, and leaves every other edit. */
+/** Puts the given lines back as they were in `before`, except those that were edited since. */
 export function restoreLines(room: DraftRoom, before: DraftRoom, lines: DraftLine[]): DraftRoom {
-  return lines.reduce((restored, { key }) => {
-    const earlier = linesByKey(before).get(key);
-    return earlier ? putLine(restored, earlier) : removeLine(restored, key);
+  return lines.reduce((restored, line) => {
+    const now = linesByKey(restored).get(line.key);
+    if (now && !isEqual(now, { ...line, position: now.position })) {
+      return restored;
+    }
+    const earlier = linesByKey(before).get(line.key);
+    return earlier ? putLine(restored, earlier) : removeLine(restored, line.key);
   }, room);
 }
 

@@ -25,14 +25,14 @@ export const readLine = remembered((line: DraftLine): LineReading => {
 
 /** In the room as far as the user is concerned: counted, or waiting to be corrected. */
 export function isInRoom(line: DraftLine): boolean {
-  return readLine(line).item?.quantity !== 0;
+  const { item, quantity } = readLine(line);
+  return quantity.value !== 0 || (!item && line.unitPrice.trim() !== '');
 }
 
 export interface RoomReading {
   /** Without the lines that cannot be read. */
   room: QuoteRoom;
   subtotal: Cents;
-  itemCount: number;
   /** What is wrong with the first such line. */
   problem: string | undefined;
 }
@@ -40,15 +40,13 @@ export interface RoomReading {
 export const readRoom = remembered(({ name, roomType, lines }: DraftRoom): RoomReading => {
   const items: LineItem[] = [];
   let problem: string | undefined;
-  let itemCount = 0;
   for (const line of lines) {
     const { item, quantity, unitPrice } = readLine(line);
     if (item) {
       items.push(item);
-    } else {
+    } else if (isInRoom(line)) {
       problem ??= `${name}, ${line.name}: ${quantity.error ?? unitPrice.error}`;
     }
-    itemCount += item?.quantity === 0 ? 0 : 1;
   }
-  return { room: { name, roomType, lines: items }, subtotal: sumLines(items), itemCount, problem };
+  return { room: { name, roomType, lines: items }, subtotal: sumLines(items), problem };
 });

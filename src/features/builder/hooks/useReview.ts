@@ -7,7 +7,7 @@ import { useAppNavigation, useShowQuote } from '../../../infrastructure/routes';
 import { useService } from '../../../infrastructure/services';
 import { useProfile } from '../../company';
 import { useSending } from '../../documents';
-import { quoteNumber } from '../../quotes';
+import { quoteNumber, type DiscountType } from '../../quotes';
 import { DRAFTS } from '../application/OpenDrafts';
 import { withFields, type DraftFields } from '../domain/draft';
 import { reviewFields, runningPricing, withDefaults } from '../domain/readDraft';
@@ -43,6 +43,7 @@ export function useReview(draftId: string) {
       throw new Refusal(messageFor(error, SAVE_FAILURE));
     }),
   );
+  const hasChanges = useDraftState(session, state => state.hasChanges);
   const faultyRoom = draft.rooms.find(room => readRoom(room).problem);
   return {
     session,
@@ -58,17 +59,25 @@ export function useReview(draftId: string) {
       if (faultyRoom) {
         // By way of Rooms, so that no room is open in two editors.
         navigation.popTo('Rooms', { draftId });
-        navigation.navigate('RoomEditor', { draftId, roomId: faultyRoom.id });
+        navigation.navigate('RoomEditor', {
+          draftId,
+          roomId: faultyRoom.id,
+          showsOnlyInRoom: true,
+        });
       }
     },
     editCustomer: () => navigation.navigate('Customer', { draftId }),
     set,
+    // 50 typed as an amount must not become 50 percent.
+    setDiscountType: (discountType: DiscountType) =>
+      discountType !== fields.discountType && set({ discountType, discountValue: '' }),
     bind: (name: keyof typeof parsers) => ({
       value: fields[name],
       error: parsers[name](fields[name]).error,
       onChangeText: (text: string) => set({ [name]: text }),
     }),
     saving,
-    sending,
+    // The question is about the version that was handed over, which is no longer the one shown.
+    sending: { ...sending, isAsking: sending.isAsking && !hasChanges },
   };
 }

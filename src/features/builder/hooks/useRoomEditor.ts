@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { UndoOffer } from '../../../components/UndoNotice';
 import { countOf } from '../../../domain/text';
 import { usePreferences } from '../../../infrastructure/hooks/usePreferences';
+import type { Routes } from '../../../infrastructure/routes';
 import {
   featuresById,
   featuresForRoom,
@@ -20,13 +21,13 @@ import { useDraftSession } from './useDraft';
 type OpenSheet = { kind: 'custom' } | { kind: 'line'; line: DraftLine };
 
 /** It does not listen to the draft: rows and totals do, so a tap renders only them. */
-export function useRoomEditor(draftId: string, roomId: string) {
+export function useRoomEditor({ draftId, roomId, ...opening }: Routes['RoomEditor']) {
   const session = useDraftSession(draftId);
   const lines = useMemo(() => new RoomLines(session, roomId), [session, roomId]);
   const catalog = useCatalog();
   const { name, roomType } = lines.room;
   const [search, setSearch] = useState('');
-  const [showsOnlyInRoom, setShowsOnlyInRoom] = useState(false);
+  const [showsOnlyInRoom, setShowsOnlyInRoom] = useState(opening.showsOnlyInRoom ?? false);
   const [sheet, setSheet] = useState<OpenSheet>();
   const [undoOffer, setUndoOffer] = useState<UndoOffer>();
   // Rows are laid out from a snapshot that no stepper renews, so they never move under the thumb.
@@ -62,7 +63,9 @@ export function useRoomEditor(draftId: string, roomId: string) {
       setSnapshot(lines.room);
       setUndoOffer(undefined);
     };
-    if (changed.length > 0 && lines.tryChange(room => changed.reduce(edit, room))) {
+    if (changed.length === 0) {
+      setUndoOffer({ message: 'This set has nothing more to add.' });
+    } else if (lines.tryChange(room => changed.reduce(edit, room))) {
       setUndoOffer({ message, undo });
     }
   };

@@ -42,7 +42,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
         options={DISCOUNT_TYPES}
         labels={DISCOUNT_LABELS}
         chosen={fields.discountType}
-        onChoose={discountType => set({ discountType })}
+        onChoose={vm.setDiscountType}
       />
       {fields.discountType !== 'none' && (
         <Field

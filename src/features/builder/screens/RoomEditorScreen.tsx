@@ -29,8 +29,7 @@ const EMPTY = {
 } as const;
 
 export function RoomEditorScreen({ route }: ScreenProps<'RoomEditor'>): ReactElement {
-  const { draftId, roomId } = route.params;
-  const { lines, symbol, sheet, view, ...vm } = useRoomEditor(draftId, roomId);
+  const { lines, symbol, sheet, view, ...vm } = useRoomEditor(route.params);
   const renderRow = ({ item: { key, title } }: { item: EditorRow }): ReactElement =>
     title ? (
       <GroupTitle title={title} />
@@ -58,7 +57,7 @@ export function RoomEditorScreen({ route }: ScreenProps<'RoomEditor'>): ReactEle
     <>
       <Notice message={vm.refusal} />
       <UndoNotice offer={vm.undoOffer} onDismiss={vm.dismissUndo} />
-      <BuilderBar session={lines.session} symbol={symbol} roomId={roomId} />
+      <BuilderBar session={lines.session} symbol={symbol} roomId={lines.roomId} />
     </>
   );
   return (

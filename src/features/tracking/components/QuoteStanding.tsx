@@ -53,16 +53,6 @@ export function QuoteStanding({
         </View>
       </Card>
       {hasChangedSinceSent(quote) && <Notice kind="warning" message="Changed since it was sent" />}
-      {vm.query.data?.hasUnsavedChanges && (
-        <Notice
-          kind="warning"
-          message="You have changes that are not saved in this quote yet."
-          actions={[
-            { label: 'Discard them', onPress: () => vm.ask('discard') },
-            { label: 'Continue', onPress: vm.edit },
-          ]}
-        />
-      )}
       {vm.hasOlderBranding && (
         <Notice
           kind="info"

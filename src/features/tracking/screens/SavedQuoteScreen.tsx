@@ -22,16 +22,32 @@ function SavedQuote({ id }: { id: string }): ReactElement {
       </Screen>
     );
   }
-  const { quote, events } = vm.query.data;
+  const { quote, events, hasUnsavedChanges } = vm.query.data;
   const { content } = quote;
-  const footer = (
+  // Sending waits until the user has settled which version the customer gets.
+  const unsaved = (
+    <Notice
+      kind="warning"
+      message="Save or discard your changes before you send this quote."
+      actions={[
+        { label: 'Discard them', onPress: () => vm.ask('discard') },
+        { label: 'Continue', onPress: vm.edit },
+      ]}
+    />
+  );
+  const sending = (
     <>
-      <Notice message={vm.error} />
       <SendingNotices sending={vm.sending} />
       <ButtonRow>
         <Button kind="secondary" label="Preview PDF" className="grow" onPress={vm.preview} />
         <SendButtons sending={vm.sending} />
       </ButtonRow>
+    </>
+  );
+  const footer = (
+    <>
+      <Notice message={vm.error} />
+      {hasUnsavedChanges ? unsaved : sending}
     </>
   );
   return (
