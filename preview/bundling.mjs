@@ -1,9 +1,9 @@
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 import standIns from './standIns/modules.json' with { type: 'json' };
 
 export const standInAliases = Object.entries(standIns).map(([name, file]) => ({
   find: new RegExp(`^${name}$`),
-  replacement: fileURLToPath(new URL(`standIns/${file}`, import.meta.url)),
+  replacement: path.resolve('preview/standIns', file),
 }));
 
 /** Does for Vite what babel-plugin-inline-import does for Metro and Jest. */
