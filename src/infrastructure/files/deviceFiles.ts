@@ -27,6 +27,7 @@ export function createDeviceFiles(): FileStore {
       await makeRoomFor(path);
       await RNFS.writeFile(path, text, 'utf8');
     },
+    append: (path, text) => RNFS.appendFile(path, text, 'utf8'),
     copy: async (from, to) => {
       await makeRoomFor(to);
       await RNFS.copyFile(from, to);

@@ -15,6 +15,7 @@ export interface FileStore {
   list(folder: string): Promise<string[]>;
   read(path: string, encoding: Encoding): Promise<string>;
   write(path: string, text: string): Promise<void>;
+  append(path: string, text: string): Promise<void>;
   /** Replaces the target, as `move` does. */
   copy(from: string, to: string): Promise<void>;
   move(from: string, to: string): Promise<void>;

@@ -24,6 +24,9 @@ export function fakeFiles(): FileStore {
     write: async (path, text) => {
       texts.set(path, text);
     },
+    append: async (path, text) => {
+      texts.set(path, textAt(path) + text);
+    },
     copy: async (from, to) => {
       texts.set(to, textAt(from));
     },

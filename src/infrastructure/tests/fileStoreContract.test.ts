@@ -31,6 +31,11 @@ describe.each([
     expect(await files.sizeOf(path)).toBe(4);
   });
 
+  test('grow by what is appended', async () => {
+    await files.append(path, ' Ann');
+    expect(await files.read(path, 'utf8')).toBe('Zoë Ann');
+  });
+
   test('are replaced whole by a shorter text', async () => {
     await files.write(path, 'Z');
     expect(await files.read(path, 'utf8')).toBe('Z');

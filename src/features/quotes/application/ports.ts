@@ -30,6 +30,12 @@ export interface LedgerFilter {
   to: CalendarDay | null;
 }
 
+export interface LedgerPage {
+  /** The number of the last entry of the page before, or 0. */
+  after: number;
+  limit: number;
+}
+
 export type LedgerEntry = Pick<QuoteRecord, 'sequence' | 'date' | 'status' | 'decidedAt'> &
   Pick<Customer, 'customerName' | 'jobAddress'> &
   Omit<Totals, 'deposit' | 'balance'>;
@@ -49,7 +55,7 @@ export interface QuoteRepository {
   addEvent(id: string, event: StatusEvent): Promise<void>;
   /** Oldest first, as is the ledger. */
   history(id: string): Promise<StatusEvent[]>;
-  ledger(filter: LedgerFilter): Promise<LedgerEntry[]>;
+  ledger(filter: LedgerFilter, page: LedgerPage): Promise<LedgerEntry[]>;
   /** The logo files that sent quotes still show. */
   sentLogoUris(): Promise<string[]>;
   /** All of the work is stored, or none of it. */

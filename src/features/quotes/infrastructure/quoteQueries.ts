@@ -1,6 +1,24 @@
-import { and, desc, eq, gte, inArray, lt, lte, or, sql as fragment, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  lt,
+  lte,
+  or,
+  sql as fragment,
+  type SQL,
+} from 'drizzle-orm';
 import type { Sql } from '../../../infrastructure/database/connection';
-import type { LedgerEntry, LedgerFilter, QuoteListing, QuoteSummary } from '../application/ports';
+import type {
+  LedgerEntry,
+  LedgerFilter,
+  LedgerPage,
+  QuoteListing,
+  QuoteSummary,
+} from '../application/ports';
 import { readQuoteSearch } from '../domain/quoteSearch';
 import { quoteTable } from './tables';
 
@@ -40,6 +58,7 @@ export function listQuotes(sql: Sql, listing: QuoteListing): Promise<QuoteSummar
 export async function readLedger(
   sql: Sql,
   { statuses, from, to }: LedgerFilter,
+  { after, limit }: LedgerPage,
 ): Promise<LedgerEntry[]> {
   // Drizzle writes an empty list as `false`, a word that the oldest supported SQLite lacks.
   if (statuses.length === 0) {
@@ -52,10 +71,13 @@ export async function readLedger(
     .from(quoteTable)
     .where(
       and(
-        inArray(status, statuses),
+        gt(sequence, after),
+        // The plus keeps SQLite off the status index, with which each page would sort all the rest.
+        inArray(fragment`+${status}`, statuses),
         from ? gte(date, from) : undefined,
         to ? lte(date, to) : undefined,
       ),
     )
-    .orderBy(sequence);
+    .orderBy(sequence)
+    .limit(limit);
 }

@@ -11,7 +11,7 @@ import { eventTable, quoteTable } from './tables';
 export function sqliteQuotes(database: Database): QuoteRepository {
   return {
     list: listing => database.read(sql => listQuotes(sql, listing)),
-    ledger: filter => database.read(sql => readLedger(sql, filter)),
+    ledger: (filter, page) => database.read(sql => readLedger(sql, filter, page)),
     get: id =>
       database.read(async sql => {
         const row = await sql.select().from(quoteTable).where(eq(quoteTable.id, id)).get();

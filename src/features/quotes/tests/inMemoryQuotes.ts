@@ -39,10 +39,11 @@ function repositoryOver(state: State): QuoteRepository {
           total: quoteTotals(content).total,
           sentCurrencySymbol: quote.sentLetterhead?.currencySymbol ?? null,
         })),
-    ledger: async ({ statuses, from, to }) =>
+    ledger: async ({ statuses, from, to }, { after, limit }) =>
       oldestFirst()
-        .filter(({ status }) => statuses.includes(status))
+        .filter(({ status, sequence }) => statuses.includes(status) && sequence > after)
         .filter(({ date }) => date >= (from ?? date) && date <= (to ?? date))
+        .slice(0, limit)
         .map(({ sequence, date, status, decidedAt, content }) => {
           const { deposit, balance, ...totals } = quoteTotals(content);
           const { customerName, jobAddress } = content;

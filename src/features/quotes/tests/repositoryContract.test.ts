@@ -138,8 +138,14 @@ describe.each([
       );
     }
     const filter = { statuses: ['Accepted', 'Declined'], from: '2027-03-10', to: '2027-03-11' };
-    expect((await quotes.ledger(filter)).map(entry => entry.sequence)).toEqual([2, 3]);
-    expect(await quotes.ledger({ statuses: ['Declined'], from: '2027-03-12', to: null })).toEqual([
+    const all = { after: 0, limit: 9 };
+    const numbers = async page => (await quotes.ledger(filter, page)).map(entry => entry.sequence);
+    expect(await numbers(all)).toEqual([2, 3]);
+    expect(await numbers({ after: 0, limit: 1 })).toEqual([2]);
+    expect(await numbers({ after: 2, limit: 1 })).toEqual([3]);
+    expect(
+      await quotes.ledger({ statuses: ['Declined'], from: '2027-03-12', to: null }, all),
+    ).toEqual([
       {
         ...{ sequence: 4, date: '2027-03-12', status: 'Declined', decidedAt: Date.now() },
         ...{ customerName: '12', jobAddress: '' },

@@ -4,9 +4,10 @@ import type { FileStore } from '../../../infrastructure/files/fileStore';
 import { serviceToken } from '../../../infrastructure/services';
 import type { Outbox, Sharing } from '../../documents';
 import type { LedgerFilter, QuoteRepository } from '../../quotes';
-import { ledgerCsv, rangeProblem } from '../domain/ledgerCsv';
+import { ledgerHeader, ledgerLines, rangeProblem } from '../domain/ledgerCsv';
 
 const FOLDER = 'exports';
+const PAGE_SIZE = 500;
 
 export const EXPORTED_STATUSES = ['Accepted', 'Declined'] as const;
 
@@ -25,16 +26,23 @@ export class CsvExport {
   /** Gives the number of quotes in the file. Only the latest export is kept. */
   async run(filter: ExportFilter): Promise<number> {
     const problem = rangeProblem(filter.from, filter.to);
-    const entries = problem ? [] : await this.quotes.ledger(filter);
-    if (entries.length === 0) {
+    const pageAfter = (after: number) => this.quotes.ledger(filter, { after, limit: PAGE_SIZE });
+    let page = problem ? [] : await pageAfter(0);
+    if (page.length === 0) {
       throw new Refusal(problem ?? 'Nothing to export');
     }
     const name = `quotes-${dayOf(Date.now())}.csv`;
     const path = this.files.inDocuments(`${FOLDER}/${name}`);
     await this.removeFiles();
-    await this.files.write(path, ledgerCsv(entries));
+    await this.files.write(path, ledgerHeader());
+    // A page at a time, so that memory stays flat and the screen stays alive.
+    let count = 0;
+    for (; page.length > 0; page = await pageAfter(page[page.length - 1].sequence)) {
+      await this.files.append(path, ledgerLines(page));
+      count += page.length;
+    }
     await this.sharing.share(await this.outbox.put(FOLDER, path, name, 'text/csv'), name);
-    return entries.length;
+    return count;
   }
 
   removeFiles(): Promise<void> {

@@ -19,12 +19,18 @@ const COLUMNS: Record<string, (entry: LedgerEntry) => string> = {
 // The library's own pattern misses a formula that runs over several lines.
 const FORMULA_START = /^[=+\-@\t\r]/;
 
+function csvLines(rows: string[][]): string {
+  return `${Papa.unparse(rows, { quotes: true, escapeFormulae: FORMULA_START })}\r\n`;
+}
+
 /** Starts with a byte-order mark, without which Excel misreads UTF-8. */
-export function ledgerCsv(entries: LedgerEntry[]): string {
+export function ledgerHeader(): string {
+  return Papa.BYTE_ORDER_MARK + csvLines([Object.keys(COLUMNS)]);
+}
+
+export function ledgerLines(entries: LedgerEntry[]): string {
   const cells = Object.values(COLUMNS);
-  const data = entries.map(entry => cells.map(cell => cell(entry)));
-  const options = { quotes: true, escapeFormulae: FORMULA_START };
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse({ fields: Object.keys(COLUMNS), data }, options)}\r\n`;
+  return csvLines(entries.map(entry => cells.map(cell => cell(entry))));
 }
 
 export function rangeProblem(from: string | null, to: string | null): string | undefined {
