@@ -1,6 +1,6 @@
 import { getMany } from 'idb-keyval';
 import { createRoot } from 'react-dom/client';
-import { Dimensions, Image, Linking } from 'react-native';
+import { Dimensions, Image, InteractionManager, Linking } from 'react-native';
 import initSqlJs from 'sql.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import App from '../../App';
@@ -24,6 +24,8 @@ async function main(): Promise<void> {
   installDevice(sqlite, browserHost, { database, files, settings });
   Object.assign(Image, coreModules.Image);
   Object.assign(Linking, coreModules.Linking);
+  // Lists then fill on a timer, as on a phone, and not in idle time that a browser may never give.
+  InteractionManager.setDeadline(16);
   followBrowserTextSize();
   // End-to-end tests and the benchmark set the phone's state through this.
   Object.assign(window, { device });

@@ -65,11 +65,21 @@ export class Phone {
     await this.tap('Next');
   }
 
+  /** A list draws its later rows only as they come near. */
+  private async scrollTo(row: Locator): Promise<void> {
+    for (let tries = 0; tries < 50 && (await row.count()) === 0; tries++) {
+      await this.page.mouse.move(PHONE_SIZE.width / 2, PHONE_SIZE.height / 2);
+      await this.page.mouse.wheel(0, 200);
+      await this.page.waitForTimeout(100);
+    }
+  }
+
   async addRoom(preset: string, quantities: Record<string, number> = {}): Promise<void> {
     await this.tap('Add room');
     await this.tap(preset);
     await this.field('Search features').waitFor();
     for (const [feature, quantity] of Object.entries(quantities)) {
+      await this.scrollTo(this.button(`Increase ${feature}`));
       await this.tap(`Increase ${feature}`, quantity);
     }
   }
