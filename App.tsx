@@ -6,19 +6,23 @@ import './global.css';
 import { Launched } from './src/app/Launched';
 import { Navigation } from './src/app/Navigation';
 import { wireServices } from './src/app/wireServices';
-import { useScheme } from './src/components/theme/colors';
+import { useDisplay } from './src/components/theme/display';
 import { ThemeScope } from './src/components/theme/ThemeScope';
 import { Relaunch } from './src/features/settings';
 import { ServicesContext } from './src/infrastructure/services';
+
+function ThemedStatusBar(): ReactElement {
+  return <StatusBar barStyle={useDisplay().scheme === 'dark' ? 'light-content' : 'dark-content'} />;
+}
 
 export default function App(): ReactElement {
   const [services] = useState(wireServices);
   const [launches, relaunch] = useReducer((count: number) => count + 1, 0);
   return (
     <GestureHandlerRootView>
-      <StatusBar barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
         <ThemeScope>
+          <ThemedStatusBar />
           <ServicesContext value={services}>
             <Relaunch value={relaunch}>
               <Launched key={launches}>

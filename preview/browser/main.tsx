@@ -8,6 +8,7 @@ import { coreModules } from '../standIns/coreModules';
 import { device, installDevice } from '../standIns/device';
 import { browserHost } from './browserHost';
 import './dialogs.css';
+import './rows.css';
 
 /** The browser's text size stands in for the phone's. */
 function followBrowserTextSize(): void {

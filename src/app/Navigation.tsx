@@ -2,7 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useColors, useScheme } from '../components/theme/colors';
+import { useColors } from '../components/theme/colors';
+import { useDisplay } from '../components/theme/display';
 import {
   CustomerScreen,
   NewQuoteScreen,
@@ -64,7 +65,7 @@ export function Navigation(): ReactElement {
   const { page, card, ink, line, link, danger } = useColors();
   const theme: Theme = {
     ...DefaultTheme,
-    dark: useScheme() === 'dark',
+    dark: useDisplay().scheme === 'dark',
     colors: {
       background: page,
       card,

@@ -3,16 +3,17 @@ import type {
   BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import type { IconName } from '../components/icons';
+import { useDisplay } from '../components/theme/display';
 import { Touch } from '../components/Touch';
 
 /** Three labels share the screen's width, so they grow only so far with the phone's text size. */
 function useLabelStyle(): { fontSize: number; lineHeight: number } {
-  const scale = Math.min(useWindowDimensions().fontScale, 1.5);
+  const scale = Math.min(useDisplay().fontScale, 1.5);
   return { fontSize: 12 * scale, lineHeight: 16 * scale };
 }
 

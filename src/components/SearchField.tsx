@@ -9,10 +9,11 @@ interface Props {
   placeholder: string;
   text: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
 }
 
 /** A letter shows at once. The results follow, and give way to the next letter. */
-export function SearchField({ label, placeholder, text, onChange }: Props): ReactElement {
+export function SearchField({ label, placeholder, text, onChange, onFocus }: Props): ReactElement {
   const [typed, showTyped] = useOptimistic(text);
   const type = (next: string): void =>
     startTransition(() => {
@@ -27,6 +28,7 @@ export function SearchField({ label, placeholder, text, onChange }: Props): Reac
         placeholder={placeholder}
         value={typed}
         onChangeText={type}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

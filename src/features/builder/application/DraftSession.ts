@@ -20,6 +20,7 @@ export class DraftSession {
   private readonly inTurn = pLimit(1);
   private stored: Draft | null;
   private isClosed = false;
+  private nextWrite: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly storage: DraftStorage,
@@ -41,11 +42,14 @@ export class DraftSession {
   /** An edit that refuses changes nothing. */
   change(edit: (draft: Draft) => Draft): void {
     this.store.setState({ draft: edit(this.draft), hasChanges: true });
-    this.flush();
+    // After the frame that shows the edit, which building the statements would hold up.
+    this.nextWrite ??= setTimeout(() => this.flush());
   }
 
   /** Edits made during a write share the next one. Never rejects: see `isUnstored`. */
   flush(): Promise<void> {
+    clearTimeout(this.nextWrite);
+    this.nextWrite = undefined;
     return this.inTurn(async () => {
       const { draft, hasChanges } = this.store.getState();
       if (this.isClosed || !hasChanges || draft === this.stored) {

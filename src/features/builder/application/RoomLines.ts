@@ -46,8 +46,7 @@ export class RoomLines {
     return refusal === undefined;
   }
 
-  /** Edits the latest state of the line, so that quick taps all count. */
-  editLine(shown: DraftLine, edit: (line: DraftLine) => DraftLine): void {
-    this.tryChange(room => putLine(room, edit(this.line(shown.key) ?? shown)));
+  put(line: DraftLine): void {
+    this.tryChange(room => putLine(room, line));
   }
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Confirmation } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
@@ -9,8 +9,9 @@ import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { TextPrompt } from '../../../components/TextPrompt';
+import { useDisplay } from '../../../components/theme/display';
 import { Touch } from '../../../components/Touch';
-import { parseRoomName, ROOM_ICONS, ROOM_TYPES } from '../../catalog';
+import { parseRoomName, ROOM_ICONS, ROOM_TYPES, type RoomType } from '../../catalog';
 import type { DraftSession } from '../application/DraftSession';
 import { useAddRoom } from '../hooks/useAddRoom';
 
@@ -21,30 +22,32 @@ const TITLES = {
   remove: 'Remove this preset?',
 };
 
+const RoomTiles = memo(({ onChoose }: { onChoose: (roomType: RoomType) => void }) => {
+  const tileWidth = useDisplay().fontScale > 1.3 ? 'w-1/2' : 'w-1/3';
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {ROOM_TYPES.map(roomType => (
+        <View key={roomType} className={`p-1 ${tileWidth}`}>
+          <Touch
+            className="grow items-center gap-1.5 rounded-2xl border border-line bg-card px-1 py-3"
+            onPress={() => onChoose(roomType)}
+          >
+            <Icon name={ROOM_ICONS[roomType]} color="link" size={26} />
+            <AppText variant="badge" className="text-center">
+              {roomType}
+            </AppText>
+          </Touch>
+        </View>
+      ))}
+    </View>
+  );
+});
+
 function RoomChoices({ vm }: { vm: ReturnType<typeof useAddRoom> }): ReactElement {
-  const tileWidth = useWindowDimensions().fontScale > 1.3 ? 'w-1/2' : 'w-1/3';
   return (
     <>
       <Notice message={vm.adding.error} />
-      <View className="-m-1 flex-row flex-wrap">
-        {ROOM_TYPES.map(roomType => (
-          <View key={roomType} className={`p-1 ${tileWidth}`}>
-            <Touch
-              className="grow items-center gap-1.5 rounded-2xl border border-line bg-card px-1 py-3"
-              onPress={() =>
-                roomType === 'Custom'
-                  ? vm.setStep({ kind: 'name' })
-                  : vm.adding.run({ name: roomType, roomType })
-              }
-            >
-              <Icon name={ROOM_ICONS[roomType]} color="link" size={26} />
-              <AppText variant="badge" className="text-center">
-                {roomType}
-              </AppText>
-            </Touch>
-          </View>
-        ))}
-      </View>
+      <RoomTiles onChoose={vm.chooseType} />
       {vm.savedPresets.length > 0 && (
         <Section title="Your presets">
           {vm.savedPresets.map(preset => (

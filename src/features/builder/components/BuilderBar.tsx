@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -21,6 +21,12 @@ interface Props {
   roomId?: string;
 }
 
+const Caption = memo(({ text }: { text: string }) => (
+  <AppText variant="caption" tone="muted">
+    {text}
+  </AppText>
+));
+
 function RunningTotals({ session, symbol, roomId }: Props): ReactElement {
   const profile = useProfile();
   const draft = useDraftState(session, state => state.draft);
@@ -28,9 +34,7 @@ function RunningTotals({ session, symbol, roomId }: Props): ReactElement {
   const { subtotal, total } = runningTotals(draft, profile);
   const figure = (label: string, amount: Cents, align: string): ReactElement => (
     <View accessible testID={label} className={`max-w-full ${align}`}>
-      <AppText variant="caption" tone="muted">
-        {label}
-      </AppText>
+      <Caption text={label} />
       <AppText variant="heading" maxFontSizeMultiplier={1.4} className="max-w-full">
         {formatMoney(amount, symbol)}
       </AppText>
@@ -51,10 +55,16 @@ export function BuilderBar({ session, symbol, roomId }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [isAdding, setIsAdding] = useState(false);
   const draftId = session.draft.id;
-  const openRoom = (addedId: string): void => {
-    setIsAdding(false);
-    (roomId ? navigation.replace : navigation.navigate)('RoomEditor', { draftId, roomId: addedId });
-  };
+  const openRoom = useCallback(
+    (addedId: string): void => {
+      setIsAdding(false);
+      (roomId ? navigation.replace : navigation.navigate)('RoomEditor', {
+        draftId,
+        roomId: addedId,
+      });
+    },
+    [navigation, draftId, roomId],
+  );
   return (
     <>
       <UnstoredNotice session={session} />

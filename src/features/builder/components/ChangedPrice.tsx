@@ -1,25 +1,25 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Notice } from '../../../components/Notice';
-import { formatMoney, type Cents } from '../../../domain/money';
+import { formatMoney, plainMoney, type Cents } from '../../../domain/money';
 import { useCatalogWrite, type CatalogFeature } from '../../catalog';
 
 interface Props {
   feature: CatalogFeature;
   price: Cents;
   symbol: string;
-  onReset: () => void;
+  onSetPrice: (text: string) => void;
 }
 
-export function ChangedPrice({ feature, price, symbol, onReset }: Props): ReactElement {
+export const ChangedPrice = memo(({ feature, price, symbol, onSetPrice }: Props) => {
   const adopting = useCatalogWrite(catalog => catalog.setPrices([{ id: feature.id, price }]));
   return (
     <Notice
       kind={adopting.error ? 'error' : 'warning'}
       message={adopting.error ?? `Changed from ${formatMoney(feature.defaultPrice, symbol)}`}
       actions={[
-        { label: 'Reset', onPress: onReset },
+        { label: 'Reset', onPress: () => onSetPrice(plainMoney(feature.defaultPrice)) },
         { label: 'Make default', onPress: () => adopting.run() },
       ]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AmountRow } from '../../../components/AmountRow';
 import { AppText } from '../../../components/AppText';
@@ -27,15 +27,15 @@ function contentsOf(lines: LineItem[]): string {
 interface Props {
   room: DraftRoom;
   symbol: string;
-  onOpen: () => void;
-  onOptions: () => void;
+  onOpen: (room: DraftRoom) => void;
+  onOptions: (room: DraftRoom) => void;
 }
 
-export function RoomCard({ room, symbol, onOpen, onOptions }: Props): ReactElement {
+export const RoomCard = memo(({ room, symbol, onOpen, onOptions }: Props) => {
   const reading = readRoom(room);
   return (
     <View className="mx-4 mt-2.5 flex-row items-start rounded-2xl border border-line bg-card">
-      <Touch className="flex-1 flex-row gap-3 py-3 pl-3" onPress={onOpen}>
+      <Touch className="flex-1 flex-row gap-3 py-3 pl-3" onPress={() => onOpen(room)}>
         <IconTile icon={ROOM_ICONS[room.roomType]} />
         <View className="flex-1">
           <AmountRow isStrong label={room.name} amount={formatMoney(reading.subtotal, symbol)} />
@@ -49,8 +49,8 @@ export function RoomCard({ room, symbol, onOpen, onOptions }: Props): ReactEleme
         icon="more"
         label={`Options for ${room.name}`}
         className="mt-1"
-        onPress={onOptions}
+        onPress={() => onOptions(room)}
       />
     </View>
   );
-}
+});

@@ -1,7 +1,8 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Input, INPUT_KINDS } from '../../../components/Input';
+import { useDisplay } from '../../../components/theme/display';
 
 const REPEAT_MS = 90;
 
@@ -37,8 +38,8 @@ interface Props extends Omit<StepProps, 'direction'> {
   onType: (text: string) => void;
 }
 
-export function Stepper({ name, text, onStep, onType }: Props): ReactElement {
-  const width = { width: 58 * useWindowDimensions().fontScale };
+export const Stepper = memo(({ name, text, onStep, onType }: Props) => {
+  const width = { width: 58 * useDisplay().fontScale };
   return (
     <View className="ml-auto flex-row">
       <StepButton name={name} direction={-1} onStep={onStep} />
@@ -53,4 +54,4 @@ export function Stepper({ name, text, onStep, onType }: Props): ReactElement {
       <StepButton name={name} direction={1} onStep={onStep} />
     </View>
   );
-}
+});

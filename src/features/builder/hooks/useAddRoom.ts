@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { newId } from '../../../domain/newId';
 import { cacheKeys } from '../../../infrastructure/cache';
 import { useAction } from '../../../infrastructure/hooks/useAction';
@@ -33,6 +33,12 @@ export function useAddRoom(session: DraftSession, onAdded: (roomId: string) => v
     },
     { failure: 'Could not add the room. Try again.', onDone: onAdded },
   );
+  const { run: add } = adding;
+  const chooseType = useCallback(
+    (roomType: RoomType) =>
+      roomType === 'Custom' ? setStep({ kind: 'name' }) : add({ name: roomType, roomType }),
+    [add],
+  );
   const presetId = 'preset' in step ? step.preset.id : '';
   const presetWrite = {
     failure: 'Could not change the preset. Try again.',
@@ -44,8 +50,9 @@ export function useAddRoom(session: DraftSession, onAdded: (roomId: string) => v
     setStep,
     backToChoices,
     savedPresets: useLaunchData(presetData),
+    chooseType,
     adding,
-    addingCustom: { ...adding, run: (name: string) => adding.run({ name, roomType: 'Custom' }) },
+    addingCustom: { ...adding, run: (name: string) => add({ name, roomType: 'Custom' }) },
     renaming: useAction((name: string) => presets.rename(presetId, name), presetWrite),
     removing: useAction(() => presets.remove(presetId), presetWrite),
   };

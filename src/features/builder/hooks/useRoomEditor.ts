@@ -34,7 +34,7 @@ export function useRoomEditor({ draftId, roomId, ...opening }: Routes['RoomEdito
   const [snapshot, setSnapshot] = useState(lines.room);
   // A feature made here stays at the top, where the user sees it arrive.
   const [catalogOnOpening] = useState(catalog);
-  const matches = useFeatureSearch(search, roomType);
+  const { matches, prepareSearch } = useFeatureSearch(search, roomType);
   const rows = useMemo(() => {
     if (matches) {
       return searchRows(snapshot, search, matches);
@@ -79,6 +79,7 @@ export function useRoomEditor({ draftId, roomId, ...opening }: Routes['RoomEdito
     view: matches ? 'search' : showsOnlyInRoom ? 'in room' : 'catalog',
     search,
     setSearch: (text: string) => show(text, false),
+    prepareSearch,
     toggleInRoom: () => show('', !showsOnlyInRoom),
     applySet: (set: StarterSet) => {
       const added = starterLines(lines.room, set, catalog);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { UndoOffer } from '../../../components/UndoNotice';
 import { usePreferences } from '../../../infrastructure/hooks/usePreferences';
 import { useAppNavigation, useShowQuote } from '../../../infrastructure/routes';
@@ -47,7 +47,10 @@ export function useRooms(draftId: string) {
     symbol: usePreferences().currencySymbol,
     customer: [sequence && quoteNumber(sequence), fields.customerName].filter(Boolean).join(' · '),
     editCustomer: () => navigation.navigate('Customer', { draftId }),
-    openRoom: (room: DraftRoom) => navigation.navigate('RoomEditor', { draftId, roomId: room.id }),
+    openRoom: useCallback(
+      (room: DraftRoom) => navigation.navigate('RoomEditor', { draftId, roomId: room.id }),
+      [navigation, draftId],
+    ),
     optionsRoom,
     setOptionsRoom,
     deleteRoom: (room: DraftRoom) => {

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
+import { GradualList } from '../../../components/GradualList';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { List } from '../../../components/Scrollers';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { UndoNotice } from '../../../components/UndoNotice';
@@ -29,19 +29,22 @@ const EMPTY = {
 } as const;
 
 export function RoomEditorScreen({ route }: ScreenProps<'RoomEditor'>): ReactElement {
-  const { lines, symbol, sheet, view, ...vm } = useRoomEditor(route.params);
-  const renderRow = ({ item: { key, title } }: { item: EditorRow }): ReactElement =>
-    title ? (
-      <GroupTitle title={title} />
-    ) : (
-      <LineRow
-        lines={lines}
-        lineKey={key}
-        feature={featuresById(vm.catalog).get(lines.line(key)?.featureId ?? key)}
-        symbol={symbol}
-        onOptions={vm.openLine}
-      />
-    );
+  const { lines, catalog, symbol, sheet, view, openLine, ...vm } = useRoomEditor(route.params);
+  const renderRow = useCallback(
+    ({ item: { key, title } }: { item: EditorRow }): ReactElement =>
+      title ? (
+        <GroupTitle title={title} />
+      ) : (
+        <LineRow
+          lines={lines}
+          lineKey={key}
+          feature={featuresById(catalog).get(lines.line(key)?.featureId ?? key)}
+          symbol={symbol}
+          onOptions={openLine}
+        />
+      ),
+    [lines, catalog, symbol, openLine],
+  );
   const addItem = (
     <Button
       kind="secondary"
@@ -68,15 +71,14 @@ export function RoomEditorScreen({ route }: ScreenProps<'RoomEditor'>): ReactEle
           placeholder="Search all features"
           text={vm.search}
           onChange={vm.setSearch}
+          onFocus={vm.prepareSearch}
         />
         <Chip label="In room" isOn={view === 'in room'} onPress={vm.toggleInRoom} />
       </View>
-      <List
+      <GradualList
         key={view}
         data={vm.rows}
         renderItem={renderRow}
-        initialNumToRender={5}
-        maxToRenderPerBatch={3}
         ListHeaderComponent={view === 'catalog' ? intro : null}
         ListFooterComponent={
           view !== 'catalog' && vm.rows.length > 0 ? <View className="p-4">{addItem}</View> : null

@@ -27,13 +27,15 @@ export function RoomsScreen({ route }: ScreenProps<'Rooms'>): ReactElement {
     <Screen title="Rooms" footer={footer}>
       <List
         data={vm.rooms}
+        // The cards stay mounted under every room's editor.
+        windowSize={7}
         keyExtractor={room => room.id}
         renderItem={({ item }) => (
           <RoomCard
             room={item}
             symbol={symbol}
-            onOpen={() => vm.openRoom(item)}
-            onOptions={() => vm.setOptionsRoom(item)}
+            onOpen={vm.openRoom}
+            onOptions={vm.setOptionsRoom}
           />
         )}
         ListHeaderComponent={

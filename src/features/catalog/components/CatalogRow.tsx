@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { FieldError } from '../../../components/Field';
@@ -19,29 +19,24 @@ interface Props {
 
 export const CatalogRow = memo(({ feature, symbol, onEditPrice, onOptions }: Props) => {
   const { text, error, ...typing } = usePriceField(feature, onEditPrice);
-  const priceWidth = { width: (102 + 9 * symbol.length) * useWindowDimensions().fontScale };
   return (
     <View className="gap-1 border-b border-line bg-card py-2.5 pl-4 pr-1">
       <View className="flex-row flex-wrap items-center justify-end gap-y-1">
         <View className="shrink grow basis-32 items-start pr-2">
-          <View className="max-w-full">
-            <FeatureName name={feature.name} qualifier={feature.qualifier} />
-          </View>
+          <FeatureName name={feature.name} qualifier={feature.qualifier} className="max-w-full" />
           <AppText variant="caption" tone="muted" className="max-w-full">
             {coverageText(feature.unit, feature.covers)}
           </AppText>
           {feature.hidden && <Badge label="Hidden" tone="ink" />}
         </View>
         <View className="flex-row items-center">
-          <View style={priceWidth}>
-            <PriceInput
-              aria-label={`${feature.name} default price`}
-              symbol={symbol}
-              state={error ? 'invalid' : 'plain'}
-              value={text}
-              {...typing}
-            />
-          </View>
+          <PriceInput
+            aria-label={`${feature.name} default price`}
+            symbol={symbol}
+            state={error ? 'invalid' : 'plain'}
+            value={text}
+            {...typing}
+          />
           <IconButton
             icon="more"
             label={`Options for ${feature.name}`}

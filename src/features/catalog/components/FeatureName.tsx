@@ -1,14 +1,16 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { AppText } from '../../../components/AppText';
 import type { Item } from '../../../domain/item';
 
-export function FeatureName({ name, qualifier }: Pick<Item, 'name' | 'qualifier'>): ReactElement {
-  return (
-    <AppText variant="strong">
-      {name}
-      {qualifier !== '' && (
-        <AppText variant="small" tone="muted" className="font-normal">{` (${qualifier})`}</AppText>
-      )}
-    </AppText>
-  );
+interface Props extends Pick<Item, 'name' | 'qualifier'> {
+  className: string;
 }
+
+export const FeatureName = memo(({ name, qualifier, className }: Props) => (
+  <AppText variant="strong" className={className}>
+    {name}
+    {qualifier !== '' && (
+      <AppText variant="small" tone="muted" className="font-normal">{` (${qualifier})`}</AppText>
+    )}
+  </AppText>
+));

@@ -21,8 +21,14 @@ export function useCatalog(): CatalogFeature[] {
   return useLaunchData(catalogData);
 }
 
-/** The features that match, best first and hidden ones included. Null without any text. */
-export function useFeatureSearch(text: string, roomType?: RoomType): CatalogFeature[] | null {
+interface Searching {
+  /** Best first and hidden ones included. Null without any text. */
+  matches: CatalogFeature[] | null;
+  /** Builds the index while the keyboard opens, so that the first letter does not wait for it. */
+  prepareSearch: () => void;
+}
+
+export function useFeatureSearch(text: string, roomType?: RoomType): Searching {
   const catalog = useCatalog();
   const wording = useMemo(
     () => catalog.map(({ id, name, roomTypes }) => id + name + roomTypes).join(),
@@ -30,11 +36,12 @@ export function useFeatureSearch(text: string, roomType?: RoomType): CatalogFeat
   );
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a new price needs no new index
   const search = useMemo(() => createFeatureSearch(catalog), [wording]);
-  return useMemo(
+  const matches = useMemo(
     () =>
       text.trim() === ''
         ? null
         : search(text, roomType).flatMap(({ id }) => featuresById(catalog).get(id) ?? []),
     [search, catalog, text, roomType],
   );
+  return { matches, prepareSearch: () => search('') };
 }

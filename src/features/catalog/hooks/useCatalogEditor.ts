@@ -16,7 +16,7 @@ export function useCatalogEditor() {
   const [search, setSearch] = useState('');
   const [sheet, setSheet] = useState<OpenSheet>();
   const [adjusted, setAdjusted] = useState<PriceChange[]>();
-  const matches = useFeatureSearch(search);
+  const { matches, prepareSearch } = useFeatureSearch(search);
   const forgetAdjustment = useCallback(() => setAdjusted(undefined), []);
   const undoing = useCatalogWrite(
     (repository, changes: PriceChange[]) =>
@@ -33,6 +33,7 @@ export function useCatalogEditor() {
     symbol: usePreferences().currencySymbol,
     search,
     setSearch,
+    prepareSearch,
     /** Titles and features. */
     rows: useMemo(
       () => matches ?? byCategory(catalog).flatMap(group => [group.title, ...group.features]),

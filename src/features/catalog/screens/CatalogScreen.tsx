@@ -48,6 +48,7 @@ export function CatalogScreen(): ReactElement {
           placeholder="Search"
           text={vm.search}
           onChange={vm.setSearch}
+          onFocus={vm.prepareSearch}
         />
       </View>
       <List
