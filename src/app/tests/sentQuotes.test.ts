@@ -12,8 +12,11 @@ import {
   textOf,
 } from './support/phone';
 import {
+  addLine,
+  addRoom,
   changeCompany,
   editQuote,
+  item,
   quoteFor,
   replaceLogo,
   save,
@@ -72,6 +75,15 @@ describe.each(PLATFORMS)('on %s', platform => {
       expect(hasChangedSinceSent(noted)).toBe(false);
       expect(await pdfText()).toContain('Former Electric');
       expect(device.host.print).toHaveBeenCalledTimes(1);
+    });
+
+    test('keeps that look through a line and a room that do not print', async () => {
+      const session = await app.drafts.edit(id);
+      addLine(session, item('Tapped by mistake', '10', '0'));
+      addRoom(session, 'Empty');
+      const saved = await save(app, session);
+      expect([saved.content.rooms.length, hasChangedSinceSent(saved)]).toEqual([2, false]);
+      expect(await pdfText()).toContain('Former Electric');
     });
 
     test.each([

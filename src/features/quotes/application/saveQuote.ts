@@ -28,6 +28,11 @@ function firstVersion(id: string, sequence: number, content: QuoteContent, days:
   };
 }
 
+/** A change outside this part leaves what the customer has as it is. */
+function printedPart(content: QuoteContent): QuoteContent {
+  return { ...content, notes: '', rooms: quotedRooms(content.rooms) };
+}
+
 function nextVersion(quote: Quote, content: QuoteContent, days: number): Quote {
   if (quote.status !== 'Pending') {
     throw new Refusal(`This quote is ${quote.status}. Reopen it before you change it.`);
@@ -35,8 +40,7 @@ function nextVersion(quote: Quote, content: QuoteContent, days: number): Quote {
   const now = Date.now();
   const today = dayOf(now);
   const edited = { ...quote, content, updatedAt: now };
-  // Private notes never print, so a change to them alone leaves what the customer has as it is.
-  if (isEqual({ ...content, notes: '' }, { ...quote.content, notes: '' })) {
+  if (isEqual(printedPart(content), printedPart(quote.content))) {
     return edited;
   }
   return {
