@@ -69,7 +69,7 @@ export function RoomOptionsSheet({ session, room, onClose, ...props }: Props): R
       {step === 'preset' && (
         <TextPrompt
           label="Preset name"
-          hint="It keeps these quantities, notes and changed prices. Other prices follow your catalog."
+          hint="It keeps these quantities and notes. Prices that differ from your catalog today stay fixed, and the others follow it."
           submitLabel="Save preset"
           action={keeping}
           {...naming}

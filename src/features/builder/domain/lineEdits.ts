@@ -39,6 +39,15 @@ export function removeLine(room: DraftRoom, key: string): DraftRoom {
   return { ...room, lines: room.lines.filter(line => line.key !== key) };
 }
 
+/** Puts a removed line back in its place. Lines added since may hold its position, and move on. */
+export function reinsertLine(room: DraftRoom, line: DraftLine): DraftRoom {
+  const earlier = room.lines.filter(({ position }) => position < line.position);
+  const later = room.lines.slice(earlier.length);
+  const isTaken = later[0]?.position === line.position;
+  const moved = isTaken ? later.map(next => ({ ...next, position: next.position + 1 })) : later;
+  return { ...room, lines: [...earlier, line, ...moved] };
+}
+
 /** A quantity that cannot be read stays as typed. */
 export function stepped(line: DraftLine, direction: 1 | -1): DraftLine {
   const { value } = readLine(line).quantity;

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { Refusal } from '../../../domain/Refusal';
 import { featuresById, type CatalogFeature, type PresetLine, type StarterSet } from '../../catalog';
 import { draftLinesOf, type DraftLine, type DraftRoom } from './draft';
-import { linesByKey, putLine, removeLine, untouchedLine } from './lineEdits';
+import { linesByKey, reinsertLine, removeLine, untouchedLine } from './lineEdits';
 import { isInRoom, readRoom } from './readLines';
 
 /** The lines that a set would fill in: not hidden, not entered already, at the user's prices. */
@@ -30,7 +30,8 @@ export function restoreLines(room: DraftRoom, before: DraftRoom, lines: DraftLin
       return restored;
     }
     const earlier = linesByKey(before).get(line.key);
-    return earlier ? putLine(restored, earlier) : removeLine(restored, line.key);
+    const without = removeLine(restored, line.key);
+    return earlier ? reinsertLine(without, earlier) : without;
   }, room);
 }
 
@@ -52,8 +53,12 @@ export function linesFromPreset(lines: PresetLine[], catalog: CatalogFeature[]):
   return draftLinesOf(
     lines.map(line => {
       const feature = featuresById(catalog).get(line.featureId ?? '');
-      const takesCatalogPrice = line.followsCatalog && feature?.unit === line.unit;
-      return takesCatalogPrice ? { ...line, unitPrice: feature.defaultPrice } : line;
+      if (feature?.unit !== line.unit) {
+        return line;
+      }
+      const { name, qualifier, defaultPrice } = feature;
+      const unitPrice = line.followsCatalog ? defaultPrice : line.unitPrice;
+      return { ...line, name, qualifier, unitPrice };
     }),
   );
 }
