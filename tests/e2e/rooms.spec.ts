@@ -1,6 +1,10 @@
+import { BUILT_IN_FEATURES } from '../../src/features/catalog/domain/builtInFeatures';
+import { featuresForRoom } from '../../src/features/catalog/domain/roomPresets';
 import { expect, pdfText, test } from './fixtures';
 
 const subtotal = page => page.getByTestId('Room subtotal').filter({ visible: true });
+const offeredIn = roomType =>
+  featuresForRoom(BUILT_IN_FEATURES, roomType).flatMap(group => group.features);
 const roomNames = phone =>
   phone.button(/^Options for /).evaluateAll(all => all.map(one => one.ariaLabel.slice(12)));
 
@@ -164,4 +168,33 @@ test('reminders fold out and can be turned off', async ({ phone }) => {
   await expect(phone.text(/^NEC/).first()).toBeVisible();
   await phone.tap('Turn off reminders');
   await expect(phone.button('Code reminders')).toHaveCount(0);
+});
+
+test('a line keeps its row when its feature is hidden meanwhile', async ({ phone }) => {
+  await phone.addRoom('Kitchen', { 'GFCI outlet': 1 });
+  await phone.tap('Set yours');
+  await phone.tap('Options for GFCI outlet');
+  await phone.tap(/^Hide/);
+  await phone.tap('Back');
+  await expect(phone.text('Added to this room')).toBeVisible();
+  await expect(phone.field('GFCI outlet quantity')).toHaveValue('1');
+});
+
+test('a room draws its whole catalog, and a longer list scrolls to its end', async ({
+  phone,
+  page,
+}) => {
+  const rows = page.locator('[aria-label^="Increase "]');
+  await phone.addRoom('Kitchen');
+  await expect(rows).toHaveCount(offeredIn('Kitchen').length);
+  await phone.tap('Add room');
+  await phone.tap('Custom');
+  await phone.fill({ 'Room name': 'Workshop' });
+  await phone.tap('Add');
+  const last = page.getByLabel(`Increase ${offeredIn('Custom').pop().name}`);
+  await expect(async () => {
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 2000);
+    await expect(last).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
 });

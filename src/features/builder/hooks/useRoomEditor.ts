@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { UndoOffer } from '../../../components/UndoNotice';
@@ -32,6 +33,8 @@ export function useRoomEditor({ draftId, roomId, ...opening }: Routes['RoomEdito
   const [undoOffer, setUndoOffer] = useState<UndoOffer>();
   // Rows are laid out from a snapshot that no stepper renews, so they never move under the thumb.
   const [snapshot, setSnapshot] = useState(lines.room);
+  // A feature that was hidden meanwhile keeps its row if the room has it.
+  useFocusEffect(useCallback(() => setSnapshot(lines.room), [lines]));
   // A feature made here stays at the top, where the user sees it arrive.
   const [catalogOnOpening] = useState(catalog);
   const { matches, prepareSearch } = useFeatureSearch(search, roomType);
