@@ -1,4 +1,11 @@
-import { useContext, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { forgetLastTap } from './doubleTap';
 import { FocusedField } from './Scrollers';
@@ -25,6 +32,7 @@ export function Input({ ref, className = '', ...props }: InputProps): ReactEleme
   const input = useRef<TextInput>(null);
   const focused = useContext(FocusedField);
   const colors = useColors();
+  const [hasTyped, setHasTyped] = useState(false);
   useImperativeHandle(ref, () => input.current as TextInput, []);
   return (
     <TextInput
@@ -35,8 +43,11 @@ export function Input({ ref, className = '', ...props }: InputProps): ReactEleme
       // No line height: iOS would push single-line text off center.
       className={`min-h-11 min-w-0 text-[1rem] text-ink ${className}`}
       {...props}
+      // Android selects all again if the field then moves, and the next digit would replace the first.
+      selectTextOnFocus={props.selectTextOnFocus && !hasTyped}
       onChangeText={text => {
         forgetLastTap();
+        setHasTyped(true);
         props.onChangeText?.(text);
       }}
       onFocus={event => {
@@ -46,6 +57,7 @@ export function Input({ ref, className = '', ...props }: InputProps): ReactEleme
         props.onFocus?.(event);
       }}
       onBlur={event => {
+        setHasTyped(false);
         if (focused?.current === input.current) {
           focused.current = null;
         }

@@ -1,6 +1,6 @@
 import { fixedPointText } from './fixedPoint';
 import type { Cents } from './money';
-import type { Parsed } from './parsed';
+import { blankAs, type Parsed } from './parsed';
 import { parseTypedNumber } from './typedNumber';
 
 /** A percentage in whole thousandths: 8.875% is 8875. */
@@ -18,9 +18,7 @@ export function parseRate(text: string, label: string, maxPercent = 100): Parsed
   });
 }
 
-export function parseTaxRate(text: string): Parsed<Rate> {
-  return text.trim() === '' ? { value: 0 } : parseRate(text, 'Tax rate', 30);
-}
+export const parseTaxRate = blankAs(0, text => parseRate(text, 'Tax rate', 30));
 
 /** "8.875" or "8", without the percent sign. */
 export function formatRate(rate: Rate): string {

@@ -73,6 +73,40 @@ test.each([30, 3000])(
   },
 );
 
+test('a catalog price that keeps the focus shows what was typed, then a reset', async () => {
+  await phoneWithDraft(1);
+  render(<App />);
+  await press('Settings');
+  await press('Price catalog');
+  const price = () => screen.getByLabelText('GFCI outlet default price');
+  fireEvent(await screen.findByLabelText('GFCI outlet default price', {}, PATIENT), 'focus');
+  for (const text of ['5', '50', '50.']) {
+    fireEvent.changeText(price(), text);
+    await pause();
+    expect(price().props.value).toBe(text);
+  }
+  expect(price().props.selectTextOnFocus).toBe(false);
+  fireEvent.press(screen.getByLabelText('Options for GFCI outlet'));
+  await press('Reset to starter price');
+  await pause();
+  expect(price().props.value).toBe('45.00');
+  fireEvent(price(), 'blur');
+  expect(price().props.selectTextOnFocus).toBe(true);
+});
+
+test('a refusal on Review goes once the quote is edited', async () => {
+  await phoneWithDraft(1);
+  await openRooms();
+  await press('Review');
+  fireEvent.changeText(await screen.findByLabelText('Tax rate %', {}, PATIENT), '88');
+  await press('Save as Pending');
+  await pause();
+  expect(screen.getAllByText('Tax rate must be between 0 and 30.')).toHaveLength(2);
+  fireEvent.changeText(screen.getByLabelText('Tax rate %'), '8');
+  await pause();
+  expect(screen.queryByText('Tax rate must be between 0 and 30.')).toBeNull();
+});
+
 test('on iOS the share sheet’s own answer is trusted', async () => {
   const share = jest.fn().mockResolvedValueOnce('cancelled').mockResolvedValueOnce('shared');
   await phoneWithDraft(1, { share });

@@ -13,6 +13,7 @@ export interface Action<Input = void> {
   run: (input: Input) => void;
   isBusy: boolean;
   error: string | undefined;
+  clearError: () => void;
 }
 
 /** A write that a user starts. It ignores further starts until it has ended. */
@@ -22,7 +23,7 @@ export function useAction<Input = void, Result = unknown>(
 ): Action<Input> {
   const cache = useQueryClient();
   const isRunning = useRef(false);
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error, reset } = useMutation({
     mutationFn: work,
     // After a failure too, since an action of several steps may have finished some.
     onSettled: async () => {
@@ -39,5 +40,11 @@ export function useAction<Input = void, Result = unknown>(
     },
     [mutate, onDone],
   );
-  return { run, isBusy: isPending, error: error ? messageFor(error, failure) : undefined };
+  return {
+    run,
+    isBusy: isPending,
+    error: error ? messageFor(error, failure) : undefined,
+    // Resetting a running action would drop its `onDone`.
+    clearError: () => error && reset(),
+  };
 }

@@ -5,11 +5,10 @@ import { Card } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { TextPrompt } from '../../../components/TextPrompt';
 import { lineTitle } from '../../../domain/item';
+import { useAction } from '../../../infrastructure/hooks/useAction';
 import type { RoomLines } from '../application/RoomLines';
 import type { DraftLine } from '../domain/draft';
 import { anotherLine, parseLineNote, putLine } from '../domain/lineEdits';
-import { editRoom } from '../domain/roomEdits';
-import { useDraftEdit } from '../hooks/useDraft';
 
 interface Props {
   lines: RoomLines;
@@ -20,11 +19,10 @@ interface Props {
 
 export function LineOptionsSheet({ lines, line, onRemove, onClose }: Props): ReactElement {
   const [isNoting, setIsNoting] = useState(false);
-  const putting = useDraftEdit(
-    lines.session,
-    (draft, put: DraftLine) => editRoom(draft, lines.roomId, room => putLine(room, put)),
-    onClose,
-  );
+  const putting = useAction(async (put: DraftLine) => lines.change(room => putLine(room, put)), {
+    failure: 'Could not change the line. Try again.',
+    onDone: onClose,
+  });
   return (
     <Sheet title={lineTitle(line)} onClose={onClose}>
       {isNoting ? (

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { messageFor, Refusal } from '../../../domain/Refusal';
 import { cacheKeys } from '../../../infrastructure/cache';
 import { useAction } from '../../../infrastructure/hooks/useAction';
@@ -25,8 +25,6 @@ export function useReview(draftId: string) {
   const draft = useDraftState(session, state => state.draft);
   const fields = withDefaults(draft.fields, profile);
   const parsers = reviewFields(fields.discountType);
-  const set = (changes: Partial<DraftFields>): void =>
-    session.change(latest => withFields(latest, changes));
   const saving = useAction(
     (then: 'show' | 'preview') => drafts.save(session, profile).then(() => then),
     {
@@ -43,6 +41,17 @@ export function useReview(draftId: string) {
       throw new Refusal(messageFor(error, SAVE_FAILURE));
     }),
   );
+  // An edit, here or on another screen, may have mended what a refusal named.
+  const clearErrors = useEffectEvent(() => {
+    saving.clearError();
+    sending.clearError();
+  });
+  useEffect(
+    () => session.store.subscribe((now, before) => now.draft !== before.draft && clearErrors()),
+    [session],
+  );
+  const set = (changes: Partial<DraftFields>): void =>
+    session.change(latest => withFields(latest, changes));
   const hasChanges = useDraftState(session, state => state.hasChanges);
   const faultyRoom = draft.rooms.find(room => readRoom(room).problem);
   return {

@@ -27,7 +27,13 @@ export function usePriceField({ id, defaultPrice }: CatalogFeature, onEdit: () =
   });
   const typed = typing && parseMoney(typing.text);
   const error = typed?.error ?? (storing.isError ? CATALOG_FAILURE : undefined);
-  if (typing && !hasFocus && !error && !storing.isPending) {
+  const [lastPrice, setLastPrice] = useState(defaultPrice);
+  // On a phone the field keeps its focus while a sheet adjusts or resets the price.
+  const isOvertaken = defaultPrice !== lastPrice && defaultPrice !== typed?.value;
+  if (defaultPrice !== lastPrice) {
+    setLastPrice(defaultPrice);
+  }
+  if (typing && (!hasFocus || isOvertaken) && !error && !storing.isPending) {
     setTyping(undefined);
   }
   return {

@@ -40,6 +40,7 @@ export function useSending(quoteId: string, saveFirst?: () => Promise<unknown>) 
     retry: () => sending.run(channel),
     busyChannel: sending.isBusy ? channel : undefined,
     error: sending.error,
+    clearError: sending.clearError,
     hasNoMail,
     isAsking: useStore(sender.unconfirmed, handover => handover?.quoteId === quoteId),
     confirming,
