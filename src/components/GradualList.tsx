@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { FlatListProps } from 'react-native';
+import { whenQuiet } from './quiet';
 import { List } from './Scrollers';
 
 const FIRST_ROWS = 5;
@@ -22,7 +23,7 @@ export function GradualList<Row>({
   const isFilling = drawn < Math.min(data.length, KEPT_ROWS);
   useEffect(() => {
     if (isFilling) {
-      startTransition(() => setDrawn(drawn + ROWS_PER_STEP));
+      return whenQuiet(() => startTransition(() => setDrawn(drawn + ROWS_PER_STEP)));
     }
   }, [drawn, isFilling]);
   const rows = useMemo(() => (isFilling ? data.slice(0, drawn) : data), [data, drawn, isFilling]);

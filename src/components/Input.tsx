@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { forgetLastTap } from './doubleTap';
+import { noteQuickInput } from './quiet';
 import { FocusedField } from './Scrollers';
 import { useColors } from './theme/colors';
 
@@ -47,6 +48,7 @@ export function Input({ ref, className = '', ...props }: InputProps): ReactEleme
       selectTextOnFocus={props.selectTextOnFocus && !hasTyped}
       onChangeText={text => {
         forgetLastTap();
+        noteQuickInput();
         setHasTyped(true);
         props.onChangeText?.(text);
       }}

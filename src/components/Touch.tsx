@@ -1,6 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { forgetLastTap, isSecondTap, type Tap } from './doubleTap';
+import { noteQuickInput } from './quiet';
 
 export interface TouchProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
@@ -23,6 +24,7 @@ export function Touch({
     const { pageX, pageY, detail }: Partial<Tap> = event?.nativeEvent ?? {};
     if (repeats) {
       forgetLastTap();
+      noteQuickInput();
       onPress();
     } else if (!isSecondTap({ control, at: performance.now(), pageX, pageY, detail })) {
       onPress();
