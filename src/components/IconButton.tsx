@@ -12,7 +12,13 @@ interface Props extends TouchProps {
 
 export function IconButton({ icon, label, color, className = '', ...props }: Props): ReactElement {
   return (
-    <Touch aria-label={label} className={`items-center justify-center ${className}`} {...props}>
+    <Touch
+      aria-label={label}
+      // A fill is cheaper to paint than a fade, and a stepper is tapped most of all.
+      feedback="active:bg-edge"
+      className={`items-center justify-center rounded-xl ${className}`}
+      {...props}
+    >
       <Icon name={icon} color={color} size={22} />
     </Touch>
   );

@@ -9,6 +9,8 @@ export interface TouchProps extends Omit<PressableProps, 'onPress'> {
   repeats?: boolean;
   /** For a choice that is on or off. */
   isSelected?: boolean;
+  /** The `active:` class that shows a press. */
+  feedback?: string;
 }
 
 /** The base of everything that can be tapped: 44 dp or more, with feedback. */
@@ -16,6 +18,7 @@ export function Touch({
   onPress,
   repeats,
   isSelected,
+  feedback = 'active:opacity-60',
   className = '',
   ...props
 }: TouchProps): ReactElement {
@@ -35,7 +38,7 @@ export function Touch({
       role="button"
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
-      className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
+      className={`min-h-11 min-w-11 ${feedback} ${className}`}
       onPress={press}
       {...props}
     />

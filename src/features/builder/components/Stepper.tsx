@@ -6,6 +6,20 @@ import { useDisplay } from '../../../components/theme/display';
 
 const REPEAT_MS = 90;
 
+const UP = {
+  verb: 'Increase',
+  icon: 'add',
+  color: 'on-primary',
+  className: 'bg-primary',
+  feedback: 'active:bg-primary-pressed',
+} as const;
+const DOWN = {
+  verb: 'Decrease',
+  icon: 'subtract',
+  color: 'ink',
+  className: 'border border-edge bg-card',
+} as const;
+
 interface StepProps {
   name: string;
   direction: 1 | -1;
@@ -13,16 +27,15 @@ interface StepProps {
 }
 
 const StepButton = memo(({ name, direction, onStep }: StepProps) => {
+  const { verb, ...look } = direction > 0 ? UP : DOWN;
   const repeating = useRef<ReturnType<typeof setInterval>>(undefined);
   const stop = (): void => clearInterval(repeating.current);
   useEffect(() => stop, []);
   return (
     <IconButton
       repeats
-      icon={direction > 0 ? 'add' : 'subtract'}
-      label={`${direction > 0 ? 'Increase' : 'Decrease'} ${name}`}
-      color={direction > 0 ? 'on-primary' : 'ink'}
-      className={`rounded-xl ${direction > 0 ? 'bg-primary' : 'border border-edge bg-card'}`}
+      label={`${verb} ${name}`}
+      {...look}
       onPress={() => onStep(direction)}
       onLongPress={() => {
         onStep(direction);
