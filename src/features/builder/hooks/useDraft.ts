@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, useSyncExternalStore } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { useAction, type Action } from '../../../infrastructure/hooks/useAction';
+import { useAppNavigation } from '../../../infrastructure/routes';
 import { useService } from '../../../infrastructure/services';
 import type { DraftSession, DraftState } from '../application/DraftSession';
 import { DRAFTS } from '../application/OpenDrafts';
@@ -16,11 +16,19 @@ export function useDraftSession(draftId: string): DraftSession {
   return session;
 }
 
-const neverTell = () => () => undefined;
-
-/** Screens under the top one do not listen, so that an edit renders nothing out of sight. */
+/** A screen under the top one catches up when it returns, so that nothing renders out of sight. */
 export function useDraftState<T>({ store }: DraftSession, select: (state: DraftState) => T): T {
-  const subscribe = useIsFocused() ? store.subscribe : neverTell;
+  const navigation = useAppNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+      ];
+      return () => stops.forEach(stop => stop());
+    },
+    [store, navigation],
+  );
   return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
