@@ -51,7 +51,8 @@ export function QuoteListScreen(): ReactElement {
         )}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        windowSize={3}
+        // A swipeable card holds about 130 kB.
+        windowSize={2.5}
         onEndReached={vm.loadMore}
         ListEmptyComponent={<NoQuotes vm={vm} />}
         ListFooterComponent={
