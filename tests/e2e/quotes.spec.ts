@@ -20,7 +20,7 @@ test('a double tap acts once', async ({ phone, page }) => {
   await expect(phone.button(/Q-000/)).toHaveCount(2);
 });
 
-test('search and a swipe to delete', async ({ phone, page }) => {
+test('search and a swipe to delete', async ({ phone }) => {
   await quickQuote(phone, 'Núñez');
   await quickQuote(phone, '100% Solar');
   await phone.tap('Back');
@@ -32,11 +32,7 @@ test('search and a swipe to delete', async ({ phone, page }) => {
     await phone.fill({ 'Search quotes': text });
     await expect(phone.button(/Q-000/)).toHaveText([found]);
   }
-  const { y } = await phone.button(/Solar/).boundingBox();
-  await page.mouse.move(330, y + 40);
-  await page.mouse.down();
-  await page.mouse.move(150, y + 40, { steps: 12 });
-  await page.mouse.up();
+  await phone.drag(phone.button(/Solar/), { right: -160 });
   await expect(phone.text('Delete Q-0002?')).toBeVisible();
   await phone.tap('Delete');
   await expect(phone.text('No quotes match')).toBeVisible();

@@ -88,6 +88,18 @@ test('rows hold still under the thumb, and a held stepper repeats', async ({ pho
   await expect(phone.button(/^Increase /)).toHaveCount(2);
 });
 
+test('a scroll that starts on a stepper adds nothing', async ({ phone, page }) => {
+  await phone.addRoom('Kitchen');
+  await expect(phone.button(/^Increase /)).toHaveCount(offeredIn('Kitchen').length);
+  const plus = phone.button(/^Increase /).nth(2);
+  const { y } = await plus.boundingBox();
+  await phone.drag(plus, { down: -200 });
+  await expect.poll(async () => (await plus.boundingBox()).y).toBeLessThan(y - 100);
+  await phone.tap('In room');
+  await expect(phone.text('Nothing in this room yet')).toBeVisible();
+  await expect(subtotal(page)).toContainText('$0.00');
+});
+
 test('search reaches the whole catalog, and no match offers a custom item', async ({ phone }) => {
   await phone.addRoom('Bedroom');
   await phone.fill({ 'Search features': 'trench' });

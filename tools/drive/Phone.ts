@@ -1,6 +1,7 @@
 import type { Download, Locator, Page } from 'playwright-core';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
+const DRAG_STEPS = 12;
 
 /** Drives the preview by accessible name, as a user would, and counts the effort. */
 export class Phone {
@@ -36,6 +37,23 @@ export class Phone {
   async tab(name: 'Quotes' | 'New Quote' | 'Settings'): Promise<void> {
     await this.page.getByRole('tab', { name, exact: true }).click();
     this.taps++;
+  }
+
+  /** Puts a finger on the middle of the target, moves it this far and lifts it. */
+  async drag(
+    target: Locator,
+    { right = 0, down = 0 }: { right?: number; down?: number },
+  ): Promise<void> {
+    const { x = NaN, y = NaN, width = 0, height = 0 } = (await target.boundingBox()) ?? {};
+    const devTools = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= DRAG_STEPS; step++) {
+      const share = step / DRAG_STEPS;
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x: x + width / 2 + right * share, y: y + height / 2 + down * share }],
+      });
+    }
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
   async fill(fields: Record<string, string>): Promise<void> {
