@@ -96,6 +96,24 @@ test('a failed save keeps the input, and a retry works', async ({ phone, page })
   await expect(phone.text('Q-0001')).toBeVisible();
 });
 
+test('a retry that saves before the next render still shows its result', async ({
+  phone,
+  page,
+}) => {
+  await phone.startQuote('Sample Customer');
+  await phone.addRoom('Kitchen', { Dimmer: 1 });
+  await phone.tap('Review');
+  // Waiting for IndexedDB would leave time to render.
+  await page.evaluate(() => (window.device.host.persist = undefined));
+  await failCalls(page, 'sqlite insert');
+  await phone.tap('Save as Pending');
+  await expect(phone.text(/^Could not save the quote/)).toBeVisible();
+  await failCalls(page);
+  // Slow enough not to be the second half of a double tap.
+  await phone.button('Save as Pending').click({ delay: 350 });
+  await expect(phone.button('Mark Accepted')).toBeVisible();
+});
+
 test('a failed print offers a retry', async ({ phone, page }) => {
   await quickQuote(phone, 'Sample Customer');
   await failCalls(page, '^print');

@@ -44,7 +44,7 @@ export function useAction<Input = void, Result = unknown>(
     run,
     isBusy: isPending,
     error: error ? messageFor(error, failure) : undefined,
-    // Resetting a running action would drop its `onDone`.
-    clearError: () => error && reset(),
+    // Resetting a running action would drop its result, and a retry runs before `error` clears.
+    clearError: () => error && !isRunning.current && reset(),
   };
 }
