@@ -48,6 +48,23 @@ test('prices are adjusted with a preview, undone and reset', async ({ phone }) =
   await expect(price).toHaveValue('35.00');
 });
 
+test('a bad price that an adjustment overtakes does not bring the old one back', async ({
+  phone,
+  page,
+}) => {
+  const price = phone.field('GFCI outlet default price');
+  await openSetting(phone, 'Price catalog');
+  await price.fill('50x');
+  await phone.tap('Adjust prices');
+  await phone.fill({ 'By %': '10' });
+  await phone.tap('Apply');
+  await expect(price).toHaveValue('49.50');
+  await price.fill('');
+  await page.reload();
+  await openSetting(phone, 'Price catalog');
+  await expect(price).toHaveValue('49.50');
+});
+
 test('a feature of the user’s own is added and edited', async ({ phone }) => {
   await openSetting(phone, 'Price catalog');
   await phone.tap('Add feature');

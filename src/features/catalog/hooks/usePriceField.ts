@@ -29,11 +29,12 @@ export function usePriceField({ id, defaultPrice }: CatalogFeature, onEdit: () =
   const error = typed?.error ?? (storing.isError ? CATALOG_FAILURE : undefined);
   const [lastPrice, setLastPrice] = useState(defaultPrice);
   // On a phone the field keeps its focus while a sheet adjusts or resets the price.
-  const isOvertaken = defaultPrice !== lastPrice && defaultPrice !== typed?.value;
+  const isOvertaken =
+    defaultPrice !== lastPrice && defaultPrice !== (typed?.value ?? typing?.priceBefore);
   if (defaultPrice !== lastPrice) {
     setLastPrice(defaultPrice);
   }
-  if (typing && (!hasFocus || isOvertaken) && !error && !storing.isPending) {
+  if (typing && (isOvertaken || (!hasFocus && !error)) && !storing.isPending) {
     setTyping(undefined);
   }
   return {
