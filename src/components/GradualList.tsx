@@ -17,6 +17,7 @@ const MEMOIZED_ROWS = { strictMode: true };
  */
 export function GradualList<Row>({
   data,
+  ListFooterComponent,
   ...props
 }: FlatListProps<Row> & { data: Row[] }): ReactElement {
   const [drawn, setDrawn] = useState(FIRST_ROWS);
@@ -34,6 +35,8 @@ export function GradualList<Row>({
       initialNumToRender={drawn}
       maxToRenderPerBatch={4}
       windowSize={5}
+      // Arriving rows would push it from under the thumb.
+      ListFooterComponent={isFilling ? null : ListFooterComponent}
       {...MEMOIZED_ROWS}
       {...props}
     />

@@ -115,6 +115,15 @@ test('search reaches the whole catalog, and no match offers a custom item', asyn
   await expect(phone.field('Aquarium feed price')).toHaveValue('99.50');
 });
 
+test('the button under the results waits for the last of them', async ({ phone, page }) => {
+  const countRows = () => document.querySelectorAll('[aria-label^="Increase "]').length;
+  await phone.addRoom('Kitchen');
+  await phone.fill({ 'Search features': 'outlet' });
+  const rowsAbove = await phone.button('Add “outlet” as a custom item').evaluate(countRows);
+  expect(rowsAbove).toBeGreaterThan(20);
+  expect(await page.evaluate(countRows)).toBe(rowsAbove);
+});
+
 test('a feature goes in twice, with its own price and a note that prints', async ({ phone }) => {
   await phone.addRoom('Kitchen', { 'GFCI outlet': 1 });
   await phone.tap('Options for GFCI outlet');
