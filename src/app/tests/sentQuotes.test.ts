@@ -86,6 +86,22 @@ describe.each(PLATFORMS)('on %s', platform => {
       expect(await pdfText()).toContain('Former Electric');
     });
 
+    test('keeps that look through a discount left blank', async () => {
+      const saved = await editQuote(app, id, { discountType: 'percent', discountValue: '' });
+      expect([saved.content.discountType, hasChangedSinceSent(saved)]).toEqual(['percent', false]);
+    });
+
+    test('is renewed after expiry by any edit but a private note', async () => {
+      const { validUntil } = await app.quotes.get(id);
+      setClock('2027-06-01T09:00');
+      expect(await editQuote(app, id, { notes: 'No budget yet' })).toMatchObject({ validUntil });
+      const session = await app.drafts.edit(id);
+      addRoom(session, 'Empty');
+      const renewed = await save(app, session);
+      expect([renewed.validUntil, hasChangedSinceSent(renewed)]).toEqual(['2027-07-01', true]);
+      await expectPresentLook(id);
+    });
+
     test.each([
       ['edited', () => editQuote(app, id, { scope: 'More work' })],
       ['rebranded', () => app.quotes.amend(id, { sentLetterhead: null })],

@@ -30,7 +30,8 @@ function firstVersion(id: string, sequence: number, content: QuoteContent, days:
 
 /** A change outside this part leaves what the customer has as it is. */
 function printedPart(content: QuoteContent): QuoteContent {
-  return { ...content, notes: '', rooms: quotedRooms(content.rooms) };
+  const discountType = content.discountValue === 0 ? 'none' : content.discountType;
+  return { ...content, notes: '', discountType, rooms: quotedRooms(content.rooms) };
 }
 
 function nextVersion(quote: Quote, content: QuoteContent, days: number): Quote {
@@ -40,14 +41,16 @@ function nextVersion(quote: Quote, content: QuoteContent, days: number): Quote {
   const now = Date.now();
   const today = dayOf(now);
   const edited = { ...quote, content, updatedAt: now };
-  if (isEqual(printedPart(content), printedPart(quote.content))) {
+  const isNoteOnly = isEqual({ ...content, notes: '' }, { ...quote.content, notes: '' });
+  const isRenewed = quote.validUntil < today && !isNoteOnly;
+  if (!isRenewed && isEqual(printedPart(content), printedPart(quote.content))) {
     return edited;
   }
   return {
     ...edited,
     revision: quote.revision + 1,
     sentLetterhead: null,
-    validUntil: quote.validUntil < today ? addDays(today, days) : quote.validUntil,
+    validUntil: isRenewed ? addDays(today, days) : quote.validUntil,
   };
 }
 
